@@ -1,0 +1,2 @@
+export { findIntegrityError } from './integrity';
+export * from './parseBackup';

@@ -1,0 +1,85 @@
+import * as v from 'valibot';
+import { isNewerVersion, journalSchema, SCHEMA_VERSION, type Journal, type Project } from '../schema';
+import { isObject } from '../utils/isObject';
+import { describeIssue, GENERIC_ISSUE_MESSAGE } from './describeIssue';
+import { findIntegrityError } from './integrity';
+
+export type BackupResult = { isValid: true; journal: Journal } | { isValid: false; message: string };
+
+const MAX_BACKUP_MEGABYTES = 50;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
+
+export const BACKUP_REFUSALS = {
+  notABackup: 'This file is not a backup from Print Studio Journal.',
+  cutShort: 'This backup is cut short or damaged. Try another copy of it.',
+  tooLarge: `This file is too large. A backup can be ${MAX_BACKUP_MEGABYTES} MB at most.`,
+  newerVersion: 'This backup was made by a newer version of the app. Update the app, then import it again.',
+  unreadable: "This file couldn't be read. Choose a backup saved as UTF-8 text.",
+};
+
+// journal → projects → project → layers → layer → setupNotes
+const DOCUMENT_DEPTH = 6;
+const BACKUP_START =
+  /^\{\s*"(?:schemaVersion|projects|inkMixes|tags|collections|settings|scheduledReminders)"/;
+
+/** Editors and converters write `null` for an absent field. Mutates `value`. */
+function deleteNullFields(value: Record<string, unknown>, remainingDepth: number): void {
+  for (const key in value) {
+    const child = value[key];
+    if (child === null) Reflect.deleteProperty(value, key);
+    else if (typeof child === 'object' && remainingDepth > 1)
+      deleteNullFields(child as Record<string, unknown>, remainingDepth - 1);
+  }
+}
+
+function sortByOrder<T extends { order: number }>(records: readonly T[]): T[] {
+  return [...records].sort((left, right) => left.order - right.order);
+}
+
+function normalizeProject(project: Project): Project {
+  return {
+    ...project,
+    tagIds: [...new Set(project.tagIds)],
+    layers: sortByOrder(project.layers),
+    checklist: sortByOrder(project.checklist),
+  };
+}
+
+function createRefusal(message: string): BackupResult {
+  return { isValid: false, message };
+}
+
+function validateDocument(document: unknown): BackupResult {
+  if (isNewerVersion(document)) return createRefusal(BACKUP_REFUSALS.newerVersion);
+  if (!isObject(document) || document.schemaVersion !== SCHEMA_VERSION)
+    return createRefusal(BACKUP_REFUSALS.notABackup);
+
+  deleteNullFields(document, DOCUMENT_DEPTH);
+  // Notification ids belong to the device that wrote the file; alerts are rebuilt from the data.
+  const result = v.safeParse(
+    journalSchema,
+    { ...document, scheduledReminders: [] },
+    { abortEarly: true, message: GENERIC_ISSUE_MESSAGE },
+  );
+  if (!result.success) return createRefusal(describeIssue(result.issues[0]));
+
+  const integrityError = findIntegrityError(result.output);
+  if (integrityError) return createRefusal(integrityError);
+  return {
+    isValid: true,
+    journal: { ...result.output, projects: result.output.projects.map(normalizeProject) },
+  };
+}
+
+/** Parses and fully validates a backup. Never throws. */
+export function parseBackup(fileText: string): BackupResult {
+  // `trim` also removes a byte order mark.
+  const text = fileText.trim();
+  let document: unknown;
+  try {
+    document = JSON.parse(text);
+  } catch {
+    return createRefusal(BACKUP_START.test(text) ? BACKUP_REFUSALS.cutShort : BACKUP_REFUSALS.notABackup);
+  }
+  return validateDocument(document);
+}

@@ -1,0 +1,3 @@
+export * from './customSteps';
+export * from './layerSteps';
+export { listCustomSteps } from './storedItems';

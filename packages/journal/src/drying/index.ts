@@ -1,0 +1,3 @@
+export * from './countdown';
+export * from './dryingWindows';
+export * from './durationForm';

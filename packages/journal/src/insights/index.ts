@@ -1,0 +1,3 @@
+export * from './insights';
+export { PERIODS, type Period } from './period';
+export type { FormatCount, MethodMisprintRate } from './pullActivity';

@@ -1,0 +1,5 @@
+export * from './changeImpact';
+export * from './inks';
+export * from './layerForm';
+export * from './layers';
+export * from './passes';

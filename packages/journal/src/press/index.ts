@@ -1,0 +1,4 @@
+export * from './sheetPlan';
+export * from './sheetPlanForm';
+export * from './spareSheets';
+export * from './tally';

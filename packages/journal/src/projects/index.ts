@@ -1,0 +1,6 @@
+export * from './dueDates';
+export * from './projectForm';
+export * from './projects';
+export * from './reprints';
+export * from './status';
+export * from './suggestions';

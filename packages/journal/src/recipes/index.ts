@@ -1,0 +1,3 @@
+export * from './recipeForm';
+export * from './recipes';
+export * from './weighOut';

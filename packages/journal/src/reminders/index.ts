@@ -1,0 +1,2 @@
+export * from './expectedAlerts';
+export * from './pendingAlerts';

@@ -1,0 +1,2 @@
+export * from './tagManagement';
+export { addTagName, getTagsByIds, listTagSuggestions } from './tagNames';
