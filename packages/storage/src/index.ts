@@ -1,0 +1,6 @@
+export * from './encodeJournal';
+export * from './fileNames';
+export type { FileStore } from './fileStore';
+export * from './journalStorage';
+export type { LoadFailure, LoadOptions, LoadResult } from './loadJournal';
+export { listSnapshots, readSnapshot, type Snapshot } from './snapshots';
