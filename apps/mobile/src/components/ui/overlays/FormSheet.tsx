@@ -1,0 +1,33 @@
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useFormSubmit, type FormSubmitOptions } from '../../../lib/useFormSubmit';
+import { Button } from '../controls/Button';
+import { Sheet, type SheetHandle } from './Sheet';
+
+interface FormSheetProps<Output> extends Omit<FormSubmitOptions<Output>, 'onSaved'> {
+  title: string;
+  submitLabel?: string;
+  /** Shown below the submit button. */
+  secondaryActions?: ReactNode;
+  onClose: () => void;
+}
+
+/** A sheet that closes only once its save has succeeded. */
+export function FormSheet<Output>({
+  title,
+  submitLabel = 'Save',
+  secondaryActions,
+  form,
+  onSave,
+  onClose,
+  children,
+}: PropsWithChildren<FormSheetProps<Output>>): ReactNode {
+  const sheetRef = useRef<SheetHandle>(null);
+  const { isSaving, submit } = useFormSubmit({ form, onSave, onSaved: () => sheetRef.current?.slideOut() });
+  return (
+    <Sheet ref={sheetRef} title={title} hasUnsavedChanges={form.isDirty} onClose={onClose}>
+      {children}
+      <Button label={submitLabel} isBusy={isSaving} onPress={submit} />
+      {secondaryActions}
+    </Sheet>
+  );
+}

@@ -1,0 +1,26 @@
+import { useRef, useState } from 'react';
+
+export interface ExclusiveAction {
+  isRunning: boolean;
+  run: () => Promise<void>;
+}
+
+/** Ignores calls made while `action` is still running, such as the second half of a double tap. */
+export function useExclusiveAction(action: () => Promise<void>): ExclusiveAction {
+  const isRunningRef = useRef(false);
+  const [isRunning, setIsRunning] = useState(false);
+
+  async function run(): Promise<void> {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsRunning(true);
+    try {
+      await action();
+    } finally {
+      isRunningRef.current = false;
+      setIsRunning(false);
+    }
+  }
+
+  return { isRunning, run };
+}
