@@ -1,0 +1,4 @@
+export * from './BackupSection';
+export * from './ProblemScreen';
+export * from './RecoveryScreen';
+export * from './SnapshotList';

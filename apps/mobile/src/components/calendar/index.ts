@@ -1,0 +1,2 @@
+export * from './DayEvents';
+export * from './MonthGrid';

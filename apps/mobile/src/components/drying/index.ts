@@ -1,0 +1,4 @@
+export * from './Countdown';
+export * from './DryingPanel';
+export * from './DurationSheet';
+export * from './StartDryingSheet';

@@ -1,0 +1,5 @@
+export * from './ActiveFilters';
+export * from './CollectionBar';
+export * from './EditCollectionButton';
+export * from './FilterSheet';
+export * from './SaveCollectionButton';

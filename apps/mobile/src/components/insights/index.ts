@@ -1,0 +1,4 @@
+export * from './CompletionFigures';
+export * from './GoodSheetsChart';
+export * from './MisprintRates';
+export * from './MostActiveFormat';

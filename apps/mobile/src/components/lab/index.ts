@@ -1,0 +1,4 @@
+export * from './ActiveProjectCard';
+export * from './DryingProjectCard';
+export * from './LabCounts';
+export * from './LabSection';

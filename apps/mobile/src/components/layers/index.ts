@@ -1,0 +1,3 @@
+export * from './LayerChips';
+export * from './LayerForm';
+export * from './LayersPanel';

@@ -1,0 +1,76 @@
+import {
+  countPassesDone,
+  getCurrentSpareSheetCount,
+  getPrintedCount,
+  getTargetPieceCount,
+  type LocalDate,
+  type Project,
+} from '@print-studio/journal';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCount, joinDetails } from '../../lib/formatText';
+import { formatShortDate } from '../../lib/formatTime';
+import { FORMAT_LABELS, METHOD_LABELS } from '../../lib/labels';
+import { layout, radii, spacing } from '../../theme';
+import { STATUS_TONES, StatusBadge } from '../projects';
+import { AppText, Card, HintText, ProgressBar, SplitRow } from '../ui';
+import { ProgressRing } from './ProgressRing';
+
+interface ProjectHeaderProps {
+  project: Project;
+  today: LocalDate;
+}
+
+const MAX_LARGE_TITLE_LENGTH = 28;
+
+function getProgressCaption(project: Project): string {
+  const layerCount = project.layers.length;
+  const spareCount = getCurrentSpareSheetCount(project);
+  const pieceCount = getTargetPieceCount(project);
+  return joinDetails(
+    layerCount > 0 &&
+      `${countPassesDone(project)} of ${layerCount} ${layerCount === 1 ? 'pass' : 'passes'} done`,
+    spareCount !== undefined && spareCount >= 0 && formatCount(spareCount, 'spare sheet'),
+    pieceCount !== undefined &&
+      `${formatCount(pieceCount, 'piece')} on ${formatCount(project.targetEdition, 'sheet')}`,
+  );
+}
+
+export function ProjectHeader({ project, today }: ProjectHeaderProps): ReactNode {
+  const printedCount = getPrintedCount(project);
+  const tone = STATUS_TONES[project.status];
+  const caption = getProgressCaption(project);
+
+  return (
+    <Card style={styles.card}>
+      <SplitRow
+        minContentWidth={130}
+        trailing={<ProgressRing printedCount={printedCount} target={project.targetEdition} tone={tone} />}
+      >
+        <StatusBadge status={project.status} />
+        <AppText
+          role="heading"
+          variant={project.title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
+          style={styles.title}
+        >
+          {project.title}
+        </AppText>
+        <HintText>
+          {joinDetails(
+            FORMAT_LABELS[project.format],
+            METHOD_LABELS[project.method],
+            project.printDate && formatShortDate(project.printDate, today),
+          )}
+        </HintText>
+        {project.paperStock ? <HintText>{project.paperStock}</HintText> : null}
+      </SplitRow>
+      <ProgressBar fraction={printedCount / project.targetEdition} tone={tone} />
+      {caption ? <HintText isSmall>{caption}</HintText> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, borderRadius: radii.hero },
+  title: { marginTop: spacing.xs },
+});

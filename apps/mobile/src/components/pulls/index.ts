@@ -1,0 +1,2 @@
+export * from './AddPullSheet';
+export * from './PullsPanel';

@@ -1,0 +1,86 @@
+import { calculateWeighOut, getComponentShares, type InkComponent } from '@print-studio/journal';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatPercent } from '../../lib/formatText';
+import { colors, joinStyles, layout, spacing } from '../../theme';
+import { AppText, Card, HintText, SplitRow } from '../ui';
+
+interface WeighOutTableProps {
+  components: readonly InkComponent[];
+  /** `undefined` while the typed batch weight is invalid. */
+  batchGrams: number | undefined;
+}
+
+export function WeighOutTable({ components, batchGrams }: WeighOutTableProps): ReactNode {
+  const shares = getComponentShares(components);
+  const weighOut = batchGrams === undefined ? undefined : calculateWeighOut(components, batchGrams);
+
+  function renderRow({ name, parts }: InkComponent, index: number): ReactNode {
+    const share = formatPercent(shares[index], 2);
+    const grams = weighOut?.rows[index]?.grams.toFixed(weighOut.decimalPlaces) ?? '—';
+    const scaleReading = weighOut?.rows[index]?.scaleReading.toFixed(weighOut.decimalPlaces) ?? '—';
+    const figures = (
+      <View style={[layout.tightRow, layout.pushRight]}>
+        <AppText color="textSecondary" style={joinStyles(styles, 'figure', 'parts')}>
+          {parts}
+        </AppText>
+        <AppText variant="bodyStrong" style={styles.figure}>
+          {grams}
+        </AppText>
+        <AppText color="textSecondary" style={styles.figure}>
+          {scaleReading}
+        </AppText>
+      </View>
+    );
+    return (
+      <View
+        key={index}
+        accessible
+        role="group"
+        aria-label={`${name}: ${parts} parts, ${share}, ${grams} grams, scale reads ${scaleReading}`}
+        style={styles.row}
+      >
+        <SplitRow minContentWidth={100} trailing={figures}>
+          <AppText>{name}</AppText>
+          <HintText isSmall>{share}</HintText>
+        </SplitRow>
+      </View>
+    );
+  }
+
+  const figureHeadings = (
+    <View style={[layout.tightRow, layout.pushRight]}>
+      {['Parts', 'Grams', 'On scale'].map((heading) => (
+        <AppText
+          key={heading}
+          variant="captionStrong"
+          color="textSecondary"
+          style={joinStyles(styles, 'figure', heading === 'Parts' && 'parts')}
+        >
+          {heading}
+        </AppText>
+      ))}
+    </View>
+  );
+
+  return (
+    <Card style={styles.card}>
+      <View aria-hidden style={styles.headings}>
+        <SplitRow minContentWidth={70} trailing={figureHeadings}>
+          <AppText variant="captionStrong" color="textSecondary">
+            Component
+          </AppText>
+        </SplitRow>
+      </View>
+      {components.map(renderRow)}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.xs },
+  headings: { paddingBottom: spacing.sm },
+  row: { paddingVertical: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
+  figure: { minWidth: 60, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  parts: { minWidth: 36 },
+});

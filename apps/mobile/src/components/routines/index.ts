@@ -1,0 +1,3 @@
+export * from './PermissionNotice';
+export * from './RoutineSettings';
+export * from './UpcomingAlerts';

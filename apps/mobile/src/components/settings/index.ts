@@ -1,0 +1,2 @@
+export * from './AboutSection';
+export * from './DryingDefaults';

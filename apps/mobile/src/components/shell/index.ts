@@ -1,0 +1,2 @@
+export * from './AppShell';
+export * from './RootStack';
