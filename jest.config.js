@@ -27,7 +27,7 @@ function createPlatformProject(platform) {
       '<rootDir>/test/screens/**/*.test.tsx',
       '<rootDir>/apps/mobile/src/{device,lib}/**/*.test.{ts,tsx}',
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/jest/setupNative.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/jest/setupNative.tsx'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   };

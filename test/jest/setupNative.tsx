@@ -10,10 +10,27 @@ jest.mock('react-native-reanimated', () => ({
 
 jest.mock('react-native-redash', () => ({ withPause: (animation) => animation }));
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
+// The library's own mock, extended to render the footer.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const libraryMock = jest.requireActual('@gorhom/bottom-sheet/mock');
+  class BottomSheet extends libraryMock.default {
+    render() {
+      const { children, footerComponent: Footer } = this.props;
+      return (
+        <>
+          {children}
+          <Footer />
+        </>
+      );
+    }
+  }
+  return {
+    ...libraryMock,
+    __esModule: true,
+    default: BottomSheet,
+    BottomSheetFooter: libraryMock.BottomSheetView,
+  };
+});
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),

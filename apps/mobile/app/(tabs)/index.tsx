@@ -80,6 +80,7 @@ export default function LabRoute(): ReactNode {
             />
             <LabSection name="dueSoon" items={sections.dueSoon} renderItem={renderDueProject} />
             <LabSection name="overdue" items={sections.overdue} renderItem={renderDueProject} />
+            <Button variant="text" icon="add" label="New Project" onPress={openNewProject} />
           </>
         )}
       </ScrollContent>

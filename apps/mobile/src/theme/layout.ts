@@ -3,7 +3,7 @@ import { sizes, spacing } from './spacing';
 
 /** The flex arrangements that most components share. */
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   grow: { flexGrow: 1 },
   pushRight: { marginLeft: 'auto' },
   shrink: { flexShrink: 1 },

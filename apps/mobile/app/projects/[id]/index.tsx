@@ -122,7 +122,7 @@ function ProjectDetail({ project }: { project: Project }): ReactNode {
         />
       }
     >
-      <ProjectHeader project={project} today={today} />
+      <ProjectHeader project={project} now={now} />
       <ProjectNotices
         {...projectProps}
         original={findById(projects, project.reprintOfId)}

@@ -32,7 +32,8 @@ export function BackupSection({ journal, actions }: BackupSectionProps): ReactNo
         />
       </RowGroup>
       <HintText isSmall>
-        This phone holds the only copy of your journal. Export one now and then, and keep it somewhere else.
+        This phone holds the only copy of your journal. Export a backup now and then, and keep it somewhere
+        else.
       </HintText>
     </Section>
   );

@@ -49,7 +49,8 @@ export function FilterSheet({ projects, tags, query, onApply, onClose }: FilterS
     <FormSheet
       title="Filters"
       submitLabel={`Show ${formatCount(matchCount, 'project')}`}
-      form={form}
+      // Choices are quick to make again, so closing the sheet does not ask.
+      form={{ ...form, isDirty: false }}
       onSave={applyFilter}
       onClose={onClose}
     >

@@ -8,10 +8,10 @@ import {
   type Method,
 } from '@print-studio/journal';
 import type { ReactNode } from 'react';
-import risoColors from 'riso-colors';
 import type { InkSources } from '../../stores';
 import { COMMON_INKS } from '../../theme/commonInks';
 import { Chip, ChipRow, Field, SearchableChips, SwatchPicker } from '../ui';
+import { RISO_INKS } from './risoInks';
 
 interface InkPickerProps extends InkSources {
   method: Method;
@@ -19,9 +19,6 @@ interface InkPickerProps extends InkSources {
   /** `name` is what the ink is called, if anything. */
   onSelect: (ink: LayerInk, name: string | undefined) => void;
 }
-
-// Keyed by name, because some drum colours share a hex value.
-const RISO_INKS = risoColors.map(({ name, hex }) => ({ name, ink: createColorInk(hex.toUpperCase(), name) }));
 
 export function InkPicker({ method, recipes, recentInks, selectedInk, onSelect }: InkPickerProps): ReactNode {
   const selectedHex = selectedInk.noInk || selectedInk.inkMixId ? '' : selectedInk.colorHex;
@@ -81,6 +78,13 @@ export function InkPicker({ method, recipes, recentInks, selectedInk, onSelect }
         </Field>
       )}
       <ChipRow>
+        {selectedInk.inkMixId !== undefined && (
+          <Chip
+            icon="close"
+            label="Unlink recipe"
+            onPress={() => onSelect(createColorInk(selectedInk.colorHex), undefined)}
+          />
+        )}
         <Chip
           role="radio"
           ink={NO_INK}

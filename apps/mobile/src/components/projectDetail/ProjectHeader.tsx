@@ -3,7 +3,8 @@ import {
   getCurrentSpareSheetCount,
   getPrintedCount,
   getTargetPieceCount,
-  type LocalDate,
+  listOpenWindows,
+  toLocalDate,
   type Project,
 } from '@print-studio/journal';
 import type { ReactNode } from 'react';
@@ -12,13 +13,14 @@ import { formatCount, joinDetails } from '../../lib/formatText';
 import { formatShortDate } from '../../lib/formatTime';
 import { FORMAT_LABELS, METHOD_LABELS } from '../../lib/labels';
 import { layout, radii, spacing } from '../../theme';
+import { Countdown } from '../drying';
 import { STATUS_TONES, StatusBadge } from '../projects';
-import { AppText, Card, HintText, ProgressBar, SplitRow } from '../ui';
+import { AppText, Card, HintText, Icon, ProgressBar, SplitRow } from '../ui';
 import { ProgressRing } from './ProgressRing';
 
 interface ProjectHeaderProps {
   project: Project;
-  today: LocalDate;
+  now: number;
 }
 
 const MAX_LARGE_TITLE_LENGTH = 28;
@@ -36,7 +38,9 @@ function getProgressCaption(project: Project): string {
   );
 }
 
-export function ProjectHeader({ project, today }: ProjectHeaderProps): ReactNode {
+export function ProjectHeader({ project, now }: ProjectHeaderProps): ReactNode {
+  const today = toLocalDate(now);
+  const [openWindow] = listOpenWindows([project], now);
   const printedCount = getPrintedCount(project);
   const tone = STATUS_TONES[project.status];
   const caption = getProgressCaption(project);
@@ -66,6 +70,14 @@ export function ProjectHeader({ project, today }: ProjectHeaderProps): ReactNode
       </SplitRow>
       <ProgressBar fraction={printedCount / project.targetEdition} tone={tone} />
       {caption ? <HintText isSmall>{caption}</HintText> : null}
+      {openWindow && (
+        <View style={layout.tightRow}>
+          <Icon name="drying" size="sm" color="drying" />
+          <View style={layout.fill}>
+            <Countdown {...openWindow} now={now} />
+          </View>
+        </View>
+      )}
     </Card>
   );
 }

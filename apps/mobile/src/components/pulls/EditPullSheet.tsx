@@ -68,7 +68,7 @@ export function EditPullSheet({
     <FormSheet
       title="Edit pull"
       form={form}
-      secondaryActions={secondaryActions}
+
       onSave={(input) => onChange((current) => editPull(current, pull.id, input))}
       onClose={onClose}
     >
@@ -78,6 +78,7 @@ export function EditPullSheet({
         error={form.bindError('at').error}
         onChange={(at) => form.setValues({ at })}
       />
+      {secondaryActions}
     </FormSheet>
   );
 }

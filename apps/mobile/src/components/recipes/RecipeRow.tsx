@@ -13,7 +13,10 @@ interface RecipeRowProps {
 export const RecipeRow = memo(function RecipeRow({ recipe }: RecipeRowProps): ReactNode {
   const summary = isNote(recipe)
     ? recipe.notes
-    : joinDetails(...recipe.components.map(({ name, parts }) => `${parts} ${name}`));
+    : joinDetails(
+        recipe.components.map(({ parts }) => parts).join(' : '),
+        recipe.components.map(({ name }) => name).join(', '),
+      );
   return (
     <Touchable onPress={() => openRecipe(recipe.id)} style={[surfaces.card, surfaces.padded, layout.row]}>
       <Swatch ink={recipe} />

@@ -6,8 +6,6 @@ import { Sheet, type SheetHandle } from './Sheet';
 interface FormSheetProps<Output> extends Omit<FormSubmitOptions<Output>, 'onSaved'> {
   title: string;
   submitLabel?: string;
-  /** Shown below the submit button. */
-  secondaryActions?: ReactNode;
   onClose: () => void;
 }
 
@@ -15,7 +13,6 @@ interface FormSheetProps<Output> extends Omit<FormSubmitOptions<Output>, 'onSave
 export function FormSheet<Output>({
   title,
   submitLabel = 'Save',
-  secondaryActions,
   form,
   onSave,
   onClose,
@@ -24,10 +21,14 @@ export function FormSheet<Output>({
   const sheetRef = useRef<SheetHandle>(null);
   const { isSaving, submit } = useFormSubmit({ form, onSave, onSaved: () => sheetRef.current?.slideOut() });
   return (
-    <Sheet ref={sheetRef} title={title} hasUnsavedChanges={form.isDirty} onClose={onClose}>
+    <Sheet
+      ref={sheetRef}
+      title={title}
+      hasUnsavedChanges={form.isDirty}
+      footer={<Button label={submitLabel} isBusy={isSaving} onPress={submit} />}
+      onClose={onClose}
+    >
       {children}
-      <Button label={submitLabel} isBusy={isSaving} onPress={submit} />
-      {secondaryActions}
     </Sheet>
   );
 }

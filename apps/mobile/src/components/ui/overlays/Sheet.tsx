@@ -8,6 +8,7 @@ import { colors, durationsMs, layout, radii, spacing } from '../../../theme';
 import { Button } from '../controls/Button';
 import { AppText } from '../display/AppText';
 import { IsInSheetContext } from '../fields/Input';
+import { SheetFooter, SheetFooterContext } from './SheetFooter';
 import { DISCARD_CONFIRMATION, useConfirm } from './useConfirm';
 
 export interface SheetHandle {
@@ -19,6 +20,8 @@ interface SheetProps {
   title: string;
   /** A stray swipe, a tap outside or Android's back button then asks before closing. */
   hasUnsavedChanges?: boolean;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
   /** Must unmount the sheet. */
   onClose: () => void;
 }
@@ -34,6 +37,7 @@ export function Sheet({
   ref,
   title,
   hasUnsavedChanges,
+  footer,
   onClose,
   children,
 }: PropsWithChildren<SheetProps>): ReactNode {
@@ -68,34 +72,38 @@ export function Sheet({
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimOpacity]}>
         <Pressable accessible={false} tabIndex={-1} onPress={requestClose} style={layout.fill} />
       </Animated.View>
-      <BottomSheet
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animatedIndex={animatedIndex}
-        animationConfigs={ANIMATION_CONFIG}
-        backgroundComponent={null}
-        handleComponent={null}
-        enableOverDrag={false}
-        enablePanDownToClose={!hasUnsavedChanges}
-        keyboardBlurBehavior="restore"
-        topInset={insets.top + spacing.lg}
-        onClose={onClose}
-        style={styles.sheet}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[layout.contentColumn, styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
-            <View style={styles.grabber} />
-            <View style={layout.row}>
-              <AppText role="heading" variant="title" numberOfLines={2} style={layout.fill}>
-                {title}
-              </AppText>
-              <Button variant="text" label="Cancel" onPress={slideOut} />
+      <SheetFooterContext value={footer}>
+        <BottomSheet
+          ref={bottomSheetRef}
+          footerComponent={SheetFooter}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animatedIndex={animatedIndex}
+          animationConfigs={ANIMATION_CONFIG}
+          backgroundComponent={null}
+          handleComponent={null}
+          enableOverDrag={false}
+          enablePanDownToClose={!hasUnsavedChanges}
+          keyboardBlurBehavior="restore"
+          topInset={insets.top + spacing.lg}
+          onClose={onClose}
+          style={styles.sheet}
+        >
+          <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
+            <View style={[layout.contentColumn, styles.content]}>
+              <View style={styles.grabber} />
+              <View style={layout.row}>
+                <AppText role="heading" variant="title" numberOfLines={2} style={layout.fill}>
+                  {title}
+                </AppText>
+                <Button variant="text" label="Cancel" onPress={slideOut} />
+              </View>
+              <IsInSheetContext value>{children}</IsInSheetContext>
             </View>
-            <IsInSheetContext value>{children}</IsInSheetContext>
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </SheetFooterContext>
     </View>
   );
 }
@@ -108,7 +116,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
     overflow: 'hidden',
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
   grabber: {
     alignSelf: 'center',
     width: 40,
