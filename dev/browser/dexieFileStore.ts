@@ -48,13 +48,15 @@ export function createDexieFileStore(databaseName: string): FileStore {
     });
   }
 
-  async function appendChunk(chunk: ChunkRecord): Promise<void> {
-    await database.transaction('rw', files, chunks, () =>
-      Promise.all([
-        chunks.add(chunk),
-        files.update(chunk.fileId, { size: chunk.offset + chunk.bytes.length }),
-      ]),
-    );
+  async function writeFile(fileName: string, content: Iterable<Uint8Array>): Promise<void> {
+    await deleteFile(fileName);
+    const fileId = await files.add({ fileName, size: 0 });
+    let offset = 0;
+    for (const bytes of content) {
+      await chunks.add({ fileId, offset, bytes: bytes.slice() });
+      offset += bytes.length;
+    }
+    await files.update(fileId, { size: offset });
   }
 
   return {
@@ -63,15 +65,8 @@ export function createDexieFileStore(databaseName: string): FileStore {
     readText: async (fileName) => new TextDecoder().decode(await readBytes(fileName)),
     readBytes,
 
-    async write(fileName, content) {
-      await deleteFile(fileName);
-      const fileId = await files.add({ fileName, size: 0 });
-      let offset = 0;
-      for (const bytes of content) {
-        await appendChunk({ fileId, offset, bytes: bytes.slice() });
-        offset += bytes.length;
-      }
-    },
+    write: (fileName, content) =>
+      database.transaction('rw', files, chunks, () => writeFile(fileName, content)),
 
     // The unique index on `fileName` rejects a destination that exists.
     async move(sourceName, destinationName) {
