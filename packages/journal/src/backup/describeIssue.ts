@@ -54,10 +54,10 @@ function getFieldLabel(key: string): string {
 }
 
 /** Words a schema issue for users: `Harbour poster: a pull's count must be 1 to 5,000`. */
-export function describeIssue(issue: BaseIssue<unknown>): string {
+export function describeIssue(issue: BaseIssue<unknown>, ownerLabel: string = getOwnerLabel(issue)): string {
   const keys = (issue.path ?? []).map(({ key }) => key).filter((key) => typeof key === 'string');
   const childNoun = Object.entries(CHILD_NOUNS).find(([key]) => keys.slice(0, -1).includes(key))?.[1];
-  const prefix = `${getOwnerLabel(issue)}: ${childNoun ? `a ${childNoun}'s` : 'the'}`;
+  const prefix = `${ownerLabel}: ${childNoun ? `a ${childNoun}'s` : 'the'}`;
   const fieldLabel = getFieldLabel(keys.at(-1) ?? 'file');
 
   if (issue.input === undefined) return `${prefix} ${fieldLabel} entry is missing`;

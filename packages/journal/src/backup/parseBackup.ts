@@ -1,8 +1,16 @@
 import * as v from 'valibot';
-import { isNewerVersion, journalSchema, SCHEMA_VERSION, type Journal, type Project } from '../schema';
+import {
+  isNewerVersion,
+  journalSchema,
+  projectSchema,
+  SCHEMA_VERSION,
+  type Journal,
+  type Project,
+} from '../schema';
 import { isObject } from '../utils/isObject';
-import { describeIssue, GENERIC_ISSUE_MESSAGE } from './describeIssue';
+import { describeIssue, getRecordLabel } from './describeIssue';
 import { findIntegrityError } from './integrity';
+import { validateRecord } from './validateRecord';
 
 export type BackupResult = { isValid: true; journal: Journal } | { isValid: false; message: string };
 
@@ -17,20 +25,10 @@ export const BACKUP_REFUSALS = {
   unreadable: "This file couldn't be read. Choose a backup saved as UTF-8 text.",
 };
 
-// journal → projects → project → layers → layer → setupNotes
-const DOCUMENT_DEPTH = 6;
 const BACKUP_START =
   /^\{\s*"(?:schemaVersion|projects|inkMixes|tags|collections|settings|scheduledReminders)"/;
 
-/** Editors and converters write `null` for an absent field. Mutates `value`. */
-function deleteNullFields(value: Record<string, unknown>, remainingDepth: number): void {
-  for (const key in value) {
-    const child = value[key];
-    if (child === null) Reflect.deleteProperty(value, key);
-    else if (typeof child === 'object' && remainingDepth > 1)
-      deleteNullFields(child as Record<string, unknown>, remainingDepth - 1);
-  }
-}
+const outlineSchema = v.object({ ...journalSchema.entries, projects: v.custom<unknown[]>(Array.isArray) });
 
 function sortByOrder<T extends { order: number }>(records: readonly T[]): T[] {
   return [...records].sort((left, right) => left.order - right.order);
@@ -54,21 +52,24 @@ function validateDocument(document: unknown): BackupResult {
   if (!isObject(document) || document.schemaVersion !== SCHEMA_VERSION)
     return createRefusal(BACKUP_REFUSALS.notABackup);
 
-  deleteNullFields(document, DOCUMENT_DEPTH);
   // Notification ids belong to the device that wrote the file; alerts are rebuilt from the data.
-  const result = v.safeParse(
-    journalSchema,
-    { ...document, scheduledReminders: [] },
-    { abortEarly: true, message: GENERIC_ISSUE_MESSAGE },
-  );
-  if (!result.success) return createRefusal(describeIssue(result.issues[0]));
+  const outline = validateRecord(outlineSchema, { ...document, scheduledReminders: [] });
+  if (!outline.success) return createRefusal(describeIssue(outline.issues[0]));
 
-  const integrityError = findIntegrityError(result.output);
-  if (integrityError) return createRefusal(integrityError);
-  return {
-    isValid: true,
-    journal: { ...result.output, projects: result.output.projects.map(normalizeProject) },
-  };
+  const rawProjects = outline.output.projects;
+  const projects: Project[] = [];
+  for (const [index, rawProject] of rawProjects.entries()) {
+    const result = validateRecord(projectSchema, rawProject);
+    if (!result.success)
+      return createRefusal(describeIssue(result.issues[0], getRecordLabel('projects', rawProject, index)));
+    projects.push(normalizeProject(result.output));
+    // Released, so that memory never holds two copies of a large journal.
+    rawProjects[index] = undefined;
+  }
+
+  const journal = { ...outline.output, projects };
+  const integrityError = findIntegrityError(journal);
+  return integrityError ? createRefusal(integrityError) : { isValid: true, journal };
 }
 
 /** Parses and fully validates a backup. Never throws. */

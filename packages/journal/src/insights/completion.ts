@@ -1,7 +1,7 @@
 import { isOverdue } from '../projects/dueDates';
 import type { Project } from '../schema';
 import { getRecordedDate, type LocalDate } from '../time/dates';
-import type { InstantPredicate } from './period';
+import { isInRange, type DateRange } from './period';
 
 export interface CompletionRate {
   completedCount: number;
@@ -20,10 +20,10 @@ export interface FinishedEditions {
 
 export function getCompletionRate(
   projects: readonly Project[],
-  isInPeriod: InstantPredicate,
+  range: DateRange,
   today: LocalDate,
 ): CompletionRate {
-  const createdProjects = projects.filter((project) => isInPeriod(project.createdAt));
+  const createdProjects = projects.filter((project) => isInRange(project.createdAt, range));
   const completedCount = createdProjects.filter((project) => project.status === 'complete').length;
   const unfinishedCount = createdProjects.filter(
     (project) => project.status === 'active' || isOverdue(project, today),
@@ -36,17 +36,14 @@ export function getCompletionRate(
   };
 }
 
-export function getFinishedEditions(
-  projects: readonly Project[],
-  isInPeriod: InstantPredicate,
-): FinishedEditions {
+export function getFinishedEditions(projects: readonly Project[], range: DateRange): FinishedEditions {
   const editions: FinishedEditions = { count: 0, latestDate: undefined, archivedCount: 0 };
   for (const { status, completedAt, updatedAt } of projects) {
-    if (status === 'archived' && completedAt && isInPeriod(completedAt)) editions.archivedCount += 1;
+    if (status === 'archived' && completedAt && isInRange(completedAt, range)) editions.archivedCount += 1;
 
     // `completedAt` is optional in a backup, even on a Complete project.
     const finishedAt = completedAt ?? updatedAt;
-    if (status !== 'complete' || !isInPeriod(finishedAt)) continue;
+    if (status !== 'complete' || !isInRange(finishedAt, range)) continue;
     editions.count += 1;
     if (!editions.latestDate || finishedAt > editions.latestDate)
       editions.latestDate = getRecordedDate(finishedAt);

@@ -6,7 +6,7 @@ import {
   type CompletionRate,
   type FinishedEditions,
 } from './completion';
-import { createPeriodPredicate, type Period } from './period';
+import { getPeriodRange, type Period } from './period';
 import { getPullActivity, type PullActivity } from './pullActivity';
 
 export interface Insights extends PullActivity {
@@ -15,11 +15,11 @@ export interface Insights extends PullActivity {
 }
 
 export function getInsights(projects: readonly Project[], period: Period, today: LocalDate): Insights {
-  const isInPeriod = createPeriodPredicate(period, today);
+  const range = getPeriodRange(period, today);
   return {
-    completion: getCompletionRate(projects, isInPeriod, today),
-    finishedEditions: getFinishedEditions(projects, isInPeriod),
-    ...getPullActivity(projects, isInPeriod),
+    completion: getCompletionRate(projects, range, today),
+    finishedEditions: getFinishedEditions(projects, range),
+    ...getPullActivity(projects, range),
   };
 }
 

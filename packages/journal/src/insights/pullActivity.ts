@@ -1,7 +1,8 @@
-import { getMisprintRate, isFinalPass } from '../pulls/counts';
+import { getMisprintRate } from '../pulls/counts';
 import { FORMATS, METHODS, type Format, type Method, type Project } from '../schema';
 import { toEpochMs } from '../time/dates';
-import type { InstantPredicate } from './period';
+import { isInRange, type DateRange } from './period';
+import { sumPullsByField, type PullTotals } from './pullTotals';
 
 export interface FormatCount {
   format: Format;
@@ -24,53 +25,17 @@ export interface PullActivity {
   misprintRates: MethodMisprintRate[];
 }
 
-interface PullTotals {
-  entryCount: number;
-  printed: number;
-  good: number;
-  misprint: number;
-}
-
-function sumPulls(project: Project, isInPeriod: InstantPredicate): PullTotals {
-  const totals: PullTotals = { entryCount: 0, printed: 0, good: 0, misprint: 0 };
-  for (const pull of project.pulls) {
-    if (!isInPeriod(pull.at)) continue;
-    totals.entryCount += 1;
-    if (pull.kind === 'misprint') totals.misprint += pull.count;
-    if (pull.kind !== 'good') continue;
-    totals.good += pull.count;
-    if (isFinalPass(project, pull.layerId)) totals.printed += pull.count;
-  }
-  return totals;
-}
-
-function addTotals<Key>(totalsByKey: Map<Key, PullTotals>, key: Key, addend: PullTotals): void {
-  const totals = totalsByKey.get(key);
-  if (!totals) {
-    totalsByKey.set(key, { ...addend });
-    return;
-  }
-  totals.entryCount += addend.entryCount;
-  totals.printed += addend.printed;
-  totals.good += addend.good;
-  totals.misprint += addend.misprint;
-}
-
 function rankFormats(totalsByFormat: Map<Format, PullTotals>, field: keyof PullTotals): FormatCount[] {
   return FORMATS.map((format) => ({ format, count: totalsByFormat.get(format)?.[field] ?? 0 }))
     .filter(({ count }) => count > 0)
     .sort((left, right) => right.count - left.count);
 }
 
-function getLatestPullTime(
-  projects: readonly Project[],
-  format: Format,
-  isInPeriod: InstantPredicate,
-): number {
+function getLatestPullTime(projects: readonly Project[], format: Format, range: DateRange): number {
   return projects
     .flatMap((project) => (project.format === format ? project.pulls : []))
     .reduce(
-      (latest, pull) => (isInPeriod(pull.at) ? Math.max(latest, toEpochMs(pull.at)) : latest),
+      (latest, pull) => (isInRange(pull.at, range) ? Math.max(latest, toEpochMs(pull.at)) : latest),
       -Infinity,
     );
 }
@@ -79,11 +44,11 @@ function getLatestPullTime(
 function pickMostActiveFormat(
   ranking: FormatCount[],
   projects: readonly Project[],
-  isInPeriod: InstantPredicate,
+  range: DateRange,
 ): FormatCount | undefined {
   const leaders = ranking.filter(({ count }) => count === ranking[0]?.count);
   if (leaders.length <= 1) return leaders[0];
-  const latestPullTimes = leaders.map(({ format }) => getLatestPullTime(projects, format, isInPeriod));
+  const latestPullTimes = leaders.map(({ format }) => getLatestPullTime(projects, format, range));
   return leaders[latestPullTimes.indexOf(Math.max(...latestPullTimes))];
 }
 
@@ -95,16 +60,11 @@ function listMisprintRates(totalsByMethod: Map<Method, PullTotals>): MethodMispr
   });
 }
 
-export function getPullActivity(projects: readonly Project[], isInPeriod: InstantPredicate): PullActivity {
-  const totalsByFormat = new Map<Format, PullTotals>();
-  const totalsByMethod = new Map<Method, PullTotals>();
-  for (const project of projects) {
-    const totals = sumPulls(project, isInPeriod);
-    addTotals(totalsByFormat, project.format, totals);
-    addTotals(totalsByMethod, project.method, totals);
-  }
+export function getPullActivity(projects: readonly Project[], range: DateRange): PullActivity {
+  const totalsByFormat = sumPullsByField(projects, 'format', range);
+  const totalsByMethod = sumPullsByField(projects, 'method', range);
   return {
-    mostActiveFormat: pickMostActiveFormat(rankFormats(totalsByFormat, 'entryCount'), projects, isInPeriod),
+    mostActiveFormat: pickMostActiveFormat(rankFormats(totalsByFormat, 'entryCount'), projects, range),
     goodSheetsByFormat: rankFormats(totalsByFormat, 'printed'),
     goodSheetTotal: [...totalsByFormat.values()].reduce((total, { printed }) => total + printed, 0),
     misprintRates: listMisprintRates(totalsByMethod),

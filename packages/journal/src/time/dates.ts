@@ -61,5 +61,5 @@ export function isValidDate(text: string): boolean {
   if (!DATE_PATTERN.test(text)) return false;
   // Every month has 28 days. A later day that does not exist rolls over into the next month.
   const dayOfMonth = Number(text.slice(-2));
-  return dayOfMonth <= 28 || dayjs(text).date() === dayOfMonth;
+  return dayOfMonth <= 28 || new Date(text).getUTCDate() === dayOfMonth;
 }
