@@ -61,7 +61,10 @@ export function describeIssue(issue: BaseIssue<unknown>, ownerLabel: string = ge
   const fieldLabel = getFieldLabel(keys.at(-1) ?? 'file');
 
   if (issue.input === undefined) return `${prefix} ${fieldLabel} entry is missing`;
-  if (issue.message === GENERIC_ISSUE_MESSAGE)
-    return `${prefix} ${fieldLabel} entry ${GENERIC_ISSUE_MESSAGE}`;
-  return `${prefix} ${issue.message.charAt(0).toLowerCase()}${issue.message.slice(1)}`;
+  const problem =
+    issue.message === GENERIC_ISSUE_MESSAGE
+      ? `${fieldLabel} entry ${GENERIC_ISSUE_MESSAGE}`
+      : issue.message.charAt(0).toLowerCase() + issue.message.slice(1);
+  const foundText = typeof issue.input === 'string' && issue.input.slice(0, MAX_NAME_LENGTH);
+  return foundText ? `${prefix} ${problem} (the file has the text “${foundText}”)` : `${prefix} ${problem}`;
 }

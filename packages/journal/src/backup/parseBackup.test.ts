@@ -40,6 +40,11 @@ test.each([
   ['null for an empty note', buildTextWithField('projects.0.pulls.0.note', null)],
   ['a time in UTC', buildTextWithField('projects.0.createdAt', '2027-03-10T14:05:00.000Z')],
   ['a time without an offset', buildTextWithField('projects.0.createdAt', '2027-03-10T14:05')],
+  [
+    'a time with a space and a short offset',
+    buildTextWithField('projects.0.createdAt', '2027-03-10 14:05:00+0000'),
+  ],
+  ['a format in another case, with spaces', buildTextWithField('projects.0.format', ' Poster ')],
   ['a lower-case hex without #', buildTextWithField('inkMixes.0.colorHex', '2e8c8c')],
   ['layers out of order', buildTextWithField('projects.0.layers', [...project.layers].reverse())],
   ['an unknown field', buildTextWithField('projects.0.price', 5)],
@@ -67,6 +72,10 @@ test('a truncated backup is cut short', () => {
   expect(parseBackup(cleanText.slice(0, -20)).message).toBe(BACKUP_REFUSALS.cutShort);
 });
 
+test('a trailing comma is reported as invalid JSON', () => {
+  expect(parseBackup(cleanText.replace(/}$/, ',}')).message).toBe(BACKUP_REFUSALS.malformed);
+});
+
 test('a later schema version is from a newer app', () => {
   expect(parseBackup('{"schemaVersion":2}').message).toBe(BACKUP_REFUSALS.newerVersion);
 });
@@ -76,14 +85,19 @@ test.each([
   [
     'projects.0.pulls.0.at',
     '2027-03-10T25:00:00+00:00',
-    "Harbour poster: a pull's time must be a real date and time",
+    "Harbour poster: a pull's time must be a real date and time (the file has the text “2027-03-10T25:00:00+00:00”)",
   ],
   [
     'projects.0.printDate',
     '2027-02-31',
-    'Harbour poster: the print date must be a real date, such as 2027-03-10',
+    'Harbour poster: the print date must be a real date, such as 2027-03-10 (the file has the text “2027-02-31”)',
   ],
-  ['projects.0.format', 'mural', 'Harbour poster: the format entry is not valid'],
+  [
+    'projects.0.format',
+    'mural',
+    'Harbour poster: the format entry is not valid (the file has the text “mural”)',
+  ],
+  ['schemaVersion', '1', 'This backup: the schema version entry is not valid (the file has the text “1”)'],
   ['projects.0.title', undefined, 'Project 1: the title entry is missing'],
   ['inkMixes.0.components.0.parts', -1, "Recipe “Harbour teal”: a component's parts must be more than 0"],
   ['settings.dueSoonDays', 15, 'Settings: the due-soon window must be 1 to 14'],

@@ -1,12 +1,5 @@
 import * as v from 'valibot';
-import {
-  isNewerVersion,
-  journalSchema,
-  projectSchema,
-  SCHEMA_VERSION,
-  type Journal,
-  type Project,
-} from '../schema';
+import { isNewerVersion, journalSchema, projectSchema, type Journal, type Project } from '../schema';
 import { isObject } from '../utils/isObject';
 import { describeIssue, getRecordLabel } from './describeIssue';
 import { findIntegrityError } from './integrity';
@@ -19,7 +12,8 @@ export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 
 export const BACKUP_REFUSALS = {
   notABackup: 'This file is not a backup from Print Studio Journal.',
-  cutShort: 'This backup is cut short or damaged. Try another copy of it.',
+  cutShort: 'This backup is cut short. Try another copy of it.',
+  malformed: 'This backup is damaged: it is cut short, or an edit left it as invalid JSON.',
   tooLarge: `This file is too large. A backup can be ${MAX_BACKUP_MEGABYTES} MB at most.`,
   newerVersion: 'This backup was made by a newer version of the app. Update the app, then import it again.',
   unreadable: "This file couldn't be read. Choose a backup saved as UTF-8 text.",
@@ -49,8 +43,7 @@ function createRefusal(message: string): BackupResult {
 
 function validateDocument(document: unknown): BackupResult {
   if (isNewerVersion(document)) return createRefusal(BACKUP_REFUSALS.newerVersion);
-  if (!isObject(document) || document.schemaVersion !== SCHEMA_VERSION)
-    return createRefusal(BACKUP_REFUSALS.notABackup);
+  if (!isObject(document) || !('schemaVersion' in document)) return createRefusal(BACKUP_REFUSALS.notABackup);
 
   // Notification ids belong to the device that wrote the file; alerts are rebuilt from the data.
   const outline = validateRecord(outlineSchema, { ...document, scheduledReminders: [] });
@@ -80,7 +73,8 @@ export function parseBackup(fileText: string): BackupResult {
   try {
     document = JSON.parse(text);
   } catch {
-    return createRefusal(BACKUP_START.test(text) ? BACKUP_REFUSALS.cutShort : BACKUP_REFUSALS.notABackup);
+    if (!BACKUP_START.test(text)) return createRefusal(BACKUP_REFUSALS.notABackup);
+    return createRefusal(text.endsWith('}') ? BACKUP_REFUSALS.malformed : BACKUP_REFUSALS.cutShort);
   }
   return validateDocument(document);
 }

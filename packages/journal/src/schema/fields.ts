@@ -5,7 +5,7 @@ import { getRecordedDate, isValidDate, toInstant } from '../time/dates';
 
 const STORED_INSTANT = /^.{10}T\d\d:\d\d:\d\d[+-]\d\d:\d\d$/;
 const ISO_INSTANT =
-  /^.{10}T(?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d+)?)?(?:Z|[+-](?:0\d|1[0-4]):[0-5]\d)?$/;
+  /^.{10}[T ](?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d+)?)?(?:Z|[+-](?:0\d|1[0-4]):?[0-5]\d)?$/;
 const HEX_COLOR = /^#?[0-9a-f]{6}$/i;
 
 function isValidInstant(text: string): boolean {
@@ -14,7 +14,9 @@ function isValidInstant(text: string): boolean {
 
 /** Rewrites UTC, offset-less and fractional times as local time with an offset. */
 function normalizeInstant(text: string): string {
-  return STORED_INSTANT.test(text) ? text : toInstant(Date.parse(text));
+  if (STORED_INSTANT.test(text)) return text;
+  const isoText = text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+  return STORED_INSTANT.test(isoText) ? isoText : toInstant(Date.parse(isoText));
 }
 
 export function createIntegerSchema(label: string, min: number, max: number): v.GenericSchema<number> {

@@ -15,15 +15,24 @@ const SEARCH_EQUIVALENTS: Record<string, string> = {
   '“': '"',
   '”': '"',
 };
-const SEARCH_EQUIVALENT_PATTERN = new RegExp(`[${Object.keys(SEARCH_EQUIVALENTS).join('')}]`, 'g');
+const NON_ASCII_CHARACTERS = /[\u0080-\uffff]/g;
+
+// Cached per character, because Unicode normalisation is a slow native call on Hermes.
+const searchTextByCharacter = new Map(Object.entries(SEARCH_EQUIVALENTS));
+
+function normalizeCharacter(character: string): string {
+  let searchText = searchTextByCharacter.get(character);
+  if (searchText === undefined) {
+    const baseLetter = character.toLowerCase().normalize('NFD').replace(COMBINING_MARKS, '');
+    searchText = SEARCH_EQUIVALENTS[baseLetter] ?? baseLetter;
+    searchTextByCharacter.set(character, searchText);
+  }
+  return searchText;
+}
 
 /** Removes letter case and accents: `Grün` becomes `grun`. */
 export function normalizeForSearch(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(COMBINING_MARKS, '')
-    .replace(SEARCH_EQUIVALENT_PATTERN, (character) => SEARCH_EQUIVALENTS[character] ?? character);
+  return text.replace(NON_ASCII_CHARACTERS, normalizeCharacter).toLowerCase();
 }
 
 /** Returns the key under which two names are equal: case and spacing are ignored, accents are not. */
