@@ -6,6 +6,7 @@ import { CHILD_NOUNS, getRecordLabel } from './describeIssue';
 const RECORD_LISTS = ['projects', 'inkMixes', 'tags', 'collections'] as const;
 const CHILD_LISTS = ['layers', 'pulls', 'dryingWindows', 'checklist'] as const;
 
+type SeenChildIds = Record<(typeof CHILD_LISTS)[number], Set<string>>;
 type KnownIds = Record<'projects' | 'inkMixes' | 'tags', ReadonlySet<string>>;
 
 function collectIds(records: readonly { id: string }[]): Set<string> {
@@ -25,16 +26,20 @@ function isDangling(id: string | undefined, knownIds: ReadonlySet<string>): bool
   return id !== undefined && !knownIds.has(id);
 }
 
-function findChildError(project: Project): string | undefined {
+/** Adds the children's ids to `seenChildIds`. */
+function findChildError(project: Project, seenChildIds: SeenChildIds): string | undefined {
   const layerIds = collectIds(project.layers);
   for (const listKey of CHILD_LISTS) {
     const children: { id: string; projectId: string; layerId?: string }[] = project[listKey];
     const noun = CHILD_NOUNS[listKey];
-    if (collectIds(children).size < children.length) return `two ${noun}s have the same id`;
+    const seenIds = seenChildIds[listKey];
+    const expectedIdCount = seenIds.size + children.length;
     for (const child of children) {
+      seenIds.add(child.id);
       if (child.projectId !== project.id) return `a ${noun} belongs to another project`;
       if (isDangling(child.layerId, layerIds)) return `a ${noun} refers to a layer that is missing`;
     }
+    if (seenIds.size < expectedIdCount) return `a ${noun}'s id is used twice`;
   }
   return undefined;
 }
@@ -49,7 +54,7 @@ function findProjectError(project: Project, knownIds: KnownIds): string | undefi
   if (project.dryingWindows.some(({ start, expectedEnd }) => toEpochMs(expectedEnd) < toEpochMs(start))) {
     return 'a drying window ends before it starts';
   }
-  return findChildError(project);
+  return undefined;
 }
 
 /** Returns a message for the first duplicate id or broken reference, or `undefined` when there is none. */
@@ -70,8 +75,14 @@ export function findIntegrityError(journal: Journal): string | undefined {
     inkMixes: collectIds(journal.inkMixes),
     tags: collectIds(journal.tags),
   };
+  const seenChildIds: SeenChildIds = {
+    layers: new Set(),
+    pulls: new Set(),
+    dryingWindows: new Set(),
+    checklist: new Set(),
+  };
   for (const [index, project] of journal.projects.entries()) {
-    const error = findProjectError(project, knownIds);
+    const error = findProjectError(project, knownIds) ?? findChildError(project, seenChildIds);
     if (error) return describeError('projects', index, error);
   }
   const collectionIndex = journal.collections.findIndex(({ filter }) =>

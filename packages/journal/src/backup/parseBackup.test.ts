@@ -103,7 +103,12 @@ test.each([
   ['settings.dueSoonDays', 15, 'Settings: the due-soon window must be 1 to 14'],
   ['inkMixes', undefined, 'This backup: the recipes entry is missing'],
   ['projects.1', project, 'Harbour poster: its id is used twice'],
-  ['projects.0.pulls.1.id', project.pulls[0].id, 'Harbour poster: two pulls have the same id'],
+  ['projects.0.pulls.1.id', project.pulls[0].id, "Harbour poster: a pull's id is used twice"],
+  [
+    'projects.1',
+    buildProject({ id: 'copy', title: 'Copy', layers: [{ ...project.layers[0], projectId: 'copy' }] }),
+    "Copy: a layer's id is used twice",
+  ],
   ['tags.1', buildTag('SEA'), 'Tag “SEA”: its name is used twice'],
   ['projects.0.tagIds', ['gone'], 'Harbour poster: one of its tags is missing'],
   ['projects.0.reprintOfId', 'gone', 'Harbour poster: the project that it reprints is missing'],

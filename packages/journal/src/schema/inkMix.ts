@@ -5,7 +5,8 @@ export const inkComponentSchema = v.object({
   name: v.string(),
   parts: v.pipe(
     v.number(),
-    v.check((parts) => Number.isFinite(parts) && parts > 0, 'Parts must be more than 0'),
+    v.gtValue(0, 'Parts must be more than 0'),
+    v.maxValue(1_000_000, 'Parts must be 1,000,000 or fewer'),
   ),
 });
 
