@@ -74,7 +74,7 @@ const config: ExpoConfig = {
       { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: PAGE_COLOR },
     ],
     ['expo-build-properties', { android: { extraMavenRepos: [notifeeMavenRepository] } }],
-    'expo-localization',
+    ['expo-localization', { supportsRTL: false }],
     './plugins/withNotificationIcon.ts',
     './plugins/withoutReleaseInternet.ts',
   ],

@@ -13,9 +13,9 @@ const VIEWPORTS = [
 function createInspector({ page }: BrowserDriver): Inspect {
   let stopCount = 0;
   return async (stopName) => {
-    expect
-      .soft([...(await listAxeViolations(page)), ...(await listLayoutProblems(page))], stopName)
-      .toEqual([]);
+    // Polled, because a sheet needs a few frames to measure itself and move on screen.
+    await expect.poll(() => listLayoutProblems(page), stopName).toEqual([]);
+    expect.soft(await listAxeViolations(page), stopName).toEqual([]);
     stopCount += 1;
     if (process.env.SCREENSHOTS)
       await page.screenshot({ path: test.info().outputPath(`${String(stopCount).padStart(2, '0')}.png`) });

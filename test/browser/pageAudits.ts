@@ -12,7 +12,7 @@ export async function listAxeViolations(page: Page) {
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 160)}`));
 }
 
-/** Lists the targets under 44 points, and the text and controls that spill out of an ancestor. */
+/** Lists targets under 44 points, text and controls that overflow an ancestor, and sheets that are too short. */
 export function listLayoutProblems(page: Page) {
   return page.evaluate(() => {
     function listExposed(selector) {
@@ -21,7 +21,7 @@ export function listLayoutProblems(page: Page) {
       );
     }
 
-    function isSpilling(element) {
+    function isOverflowing(element) {
       const { left, right } = element.getBoundingClientRect();
       for (let parent = element.parentElement; parent; parent = parent.parentElement) {
         if (getComputedStyle(parent).overflowX === 'auto') return false;
@@ -31,17 +31,27 @@ export function listLayoutProblems(page: Page) {
       return false;
     }
 
+    // A sheet grows with its content, and may scroll only once it reaches the top of the screen.
+    function isSheetTooShort(element) {
+      if (getComputedStyle(element).overflowY !== 'auto') return false;
+      const { top } = element.getBoundingClientRect();
+      return top > 32 && top + element.scrollHeight > window.innerHeight + 1;
+    }
+
     const getName = (element) => element.ariaLabel ?? element.textContent;
     const controls = listExposed(
       'input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]',
     );
     return [
+      ...listExposed('[role=dialog] div')
+        .filter(isSheetTooShort)
+        .map((element) => `Sheet too short: ${getName(element)}`),
       ...controls
         .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 44)
         .map((control) => `Small target: ${getName(control)}`),
       ...[...controls, ...listExposed('[dir=auto]')]
-        .filter(isSpilling)
-        .map((element) => `Spills out: ${getName(element)}`),
+        .filter(isOverflowing)
+        .map((element) => `Overflows: ${getName(element)}`),
     ];
   });
 }

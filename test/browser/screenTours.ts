@@ -81,6 +81,9 @@ async function tourRun(app: AppDriver, inspect: Inspect) {
   await visit('Press mode');
   for (const name of [/^Switch layer/, 'Start drying']) await visitAndLeave(name);
   await app.press('Finish');
+  await app.press('Add Pull');
+  await visit('Start drying', 'switch');
+  await app.press('Cancel');
   await visit('Pulls', 'tab');
   await visit(/^Good ×/);
   await visitAndLeave('Spoiled later');

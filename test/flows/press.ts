@@ -98,7 +98,7 @@ export function definePressFlows(test: DefineFlow) {
   test('120 stickers at 12 a sheet is a target of 10 sheets, shown with both figures', async (app) => {
     await launchOnProject(app, buildProject({ targetEdition: 120 }), { path: '/plan' });
     await app.fill('Pieces per sheet', '12');
-    await app.fill('Pieces wanted', '120');
+    await app.press('My target of 120 is in pieces');
     await app.press('Save');
     await app.expectText('0/10');
     await app.expectText(/120 pieces on 10 sheets/);

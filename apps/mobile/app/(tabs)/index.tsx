@@ -53,7 +53,7 @@ export default function LabRoute(): ReactNode {
           <Card>
             <EmptyState
               title="Start your first print"
-              message="Keep its layers, inks, pulls and drying in one place. Everything stays on this phone."
+              message="Layers, inks, pulls and drying, kept only on this phone."
             >
               <Button icon="add" label="New Project" onPress={openNewProject} />
             </EmptyState>

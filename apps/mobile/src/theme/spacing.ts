@@ -8,6 +8,7 @@ export const sizes = {
   chip: 36,
   touchTarget: 44,
   control: 48,
+  button: 52,
   row: 56,
   dialogWidth: 340,
   contentWidth: 640,

@@ -23,7 +23,7 @@ interface ProjectHeaderProps {
   now: number;
 }
 
-const MAX_LARGE_TITLE_LENGTH = 28;
+const MAX_TITLE_LENGTH_BESIDE_RING = 28;
 
 function getProgressCaption(project: Project): string {
   const layerCount = project.layers.length;
@@ -43,22 +43,26 @@ export function ProjectHeader({ project, now }: ProjectHeaderProps): ReactNode {
   const [openWindow] = listOpenWindows([project], now);
   const printedCount = getPrintedCount(project);
   const tone = STATUS_TONES[project.status];
+  const hasLongTitle = project.title.length > MAX_TITLE_LENGTH_BESIDE_RING;
   const caption = getProgressCaption(project);
 
   return (
     <Card style={styles.card}>
+      {hasLongTitle && (
+        <AppText role="heading" variant="section">
+          {project.title}
+        </AppText>
+      )}
       <SplitRow
         minContentWidth={130}
         trailing={<ProgressRing printedCount={printedCount} target={project.targetEdition} tone={tone} />}
       >
         <StatusBadge status={project.status} />
-        <AppText
-          role="heading"
-          variant={project.title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
-          style={styles.title}
-        >
-          {project.title}
-        </AppText>
+        {!hasLongTitle && (
+          <AppText role="heading" variant="title" style={styles.title}>
+            {project.title}
+          </AppText>
+        )}
         <HintText>
           {joinDetails(
             FORMAT_LABELS[project.format],

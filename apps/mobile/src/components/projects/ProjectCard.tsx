@@ -27,18 +27,27 @@ export function ProjectCard({ project, caption, badge, footer }: ProjectCardProp
       >
         <IconTile icon={project.format} />
         <View style={[layout.fill, layout.tightStack]}>
-          <SplitRow minContentWidth={120} trailing={badge ?? <StatusBadge status={project.status} />}>
+          <SplitRow minContentWidth={100} trailing={badge ?? <StatusBadge status={project.status} />}>
             <AppText variant="bodyStrong" numberOfLines={2}>
               {project.title}
             </AppText>
           </SplitRow>
-          <View style={layout.tightRow}>
-            <InkDots layers={project.layers} />
-            <HintText numberOfLines={3} style={layout.fill}>
-              {caption}
-            </HintText>
-            <AppText variant="secondaryStrong">{`${printedCount}/${project.targetEdition}`}</AppText>
-          </View>
+          <SplitRow
+            minContentWidth={150}
+            trailing={
+              <AppText
+                variant="secondaryStrong"
+                style={layout.pushRight}
+              >{`${printedCount}/${project.targetEdition}`}</AppText>
+            }
+          >
+            <View style={layout.tightRow}>
+              <InkDots layers={project.layers} />
+              <HintText numberOfLines={3} style={layout.fill}>
+                {caption}
+              </HintText>
+            </View>
+          </SplitRow>
           <ProgressBar fraction={printedCount / project.targetEdition} tone={STATUS_TONES[project.status]} />
         </View>
       </Touchable>

@@ -1,8 +1,8 @@
 import { calculateWeighOut, getComponentShares, type InkComponent } from '@print-studio/journal';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatPercent } from '../../lib/formatText';
-import { colors, joinStyles, layout, spacing } from '../../theme';
+import { colors, layout, spacing } from '../../theme';
 import { AppText, Card, HintText, SplitRow } from '../ui';
 
 interface WeighOutTableProps {
@@ -11,7 +11,15 @@ interface WeighOutTableProps {
   batchGrams: number | undefined;
 }
 
+const PARTS_COLUMN_WIDTH = 36;
+const GRAMS_COLUMN_WIDTH = 60;
+const MAX_COLUMN_SCALE = 1.5;
+
 export function WeighOutTable({ components, batchGrams }: WeighOutTableProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const columnScale = Math.min(fontScale, MAX_COLUMN_SCALE);
+  const partsStyle = [styles.figure, { minWidth: PARTS_COLUMN_WIDTH * columnScale }];
+  const gramsStyle = [styles.figure, { minWidth: GRAMS_COLUMN_WIDTH * columnScale }];
   const shares = getComponentShares(components);
   const weighOut = batchGrams === undefined ? undefined : calculateWeighOut(components, batchGrams);
 
@@ -21,13 +29,13 @@ export function WeighOutTable({ components, batchGrams }: WeighOutTableProps): R
     const scaleReading = weighOut?.rows[index]?.scaleReading.toFixed(weighOut.decimalPlaces) ?? '—';
     const figures = (
       <View style={[layout.tightRow, layout.pushRight]}>
-        <AppText color="textSecondary" style={joinStyles(styles, 'figure', 'parts')}>
+        <AppText color="textSecondary" style={partsStyle}>
           {parts}
         </AppText>
-        <AppText variant="bodyStrong" style={styles.figure}>
+        <AppText variant="bodyStrong" style={gramsStyle}>
           {grams}
         </AppText>
-        <AppText color="textSecondary" style={styles.figure}>
+        <AppText color="textSecondary" style={gramsStyle}>
           {scaleReading}
         </AppText>
       </View>
@@ -55,7 +63,7 @@ export function WeighOutTable({ components, batchGrams }: WeighOutTableProps): R
           key={heading}
           variant="captionStrong"
           color="textSecondary"
-          style={joinStyles(styles, 'figure', heading === 'Parts' && 'parts')}
+          style={heading === 'Parts' ? partsStyle : gramsStyle}
         >
           {heading}
         </AppText>
@@ -81,6 +89,5 @@ const styles = StyleSheet.create({
   card: { paddingBottom: spacing.xs },
   headings: { paddingBottom: spacing.sm },
   row: { paddingVertical: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
-  figure: { minWidth: 60, textAlign: 'right', fontVariant: ['tabular-nums'] },
-  parts: { minWidth: 36 },
+  figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

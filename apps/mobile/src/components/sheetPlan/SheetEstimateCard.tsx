@@ -1,4 +1,4 @@
-import { estimateSheets, formatInteger, getTargetPieceCount, type Project } from '@print-studio/journal';
+import { estimateSheets, formatInteger, type Project } from '@print-studio/journal';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '../../lib/formatText';
@@ -12,7 +12,6 @@ interface SheetEstimateCardProps {
 
 export function SheetEstimateCard({ plannedProject }: SheetEstimateCardProps): ReactNode {
   const estimate = plannedProject && estimateSheets(plannedProject);
-  const pieceCount = plannedProject && getTargetPieceCount(plannedProject);
   const totalText = estimate ? formatInteger(estimate.sheetsToCut) : '—';
 
   return (
@@ -30,9 +29,6 @@ export function SheetEstimateCard({ plannedProject }: SheetEstimateCardProps): R
           ? `${formatCount(estimate.keepers, 'keeper')} + ${formatInteger(estimate.lossSheets)} for loss + ${formatInteger(estimate.setupSheets)} for set-up`
           : 'One of the figures below needs another look.'}
       </HintText>
-      {plannedProject && pieceCount !== undefined && (
-        <AppText variant="secondaryStrong">{`Target: ${formatCount(plannedProject.targetEdition, 'sheet')} for ${formatCount(pieceCount, 'piece')}`}</AppText>
-      )}
     </TintedCard>
   );
 }

@@ -1,5 +1,6 @@
 import {
   getDefaultPassCount,
+  getTargetPieceCount,
   setSheetPlan,
   sheetPlanFormSchema,
   toSheetPlanFormValues,
@@ -9,12 +10,22 @@ import {
 } from '@print-studio/journal';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { formatCount } from '../../lib/formatText';
 import { METHOD_LABELS } from '../../lib/labels';
 import { getProjectHref, goBack } from '../../lib/navigation';
 import type { SaveProjectChange } from '../../lib/saveChange';
 import { useForm } from '../../lib/useForm';
 import { layout } from '../../theme';
-import { Chip, ChipRow, FormScreen, HintText, Section, TextField, type DestructiveAction } from '../ui';
+import {
+  AppText,
+  Chip,
+  ChipRow,
+  FormScreen,
+  HintText,
+  Section,
+  TextField,
+  type DestructiveAction,
+} from '../ui';
 import { SheetEstimateCard } from './SheetEstimateCard';
 
 interface SheetPlanFormProps {
@@ -26,6 +37,8 @@ interface SheetPlanFormProps {
 
 export function SheetPlanForm({ project, suggestedLossPercent, onChange }: SheetPlanFormProps): ReactNode {
   const form = useForm(sheetPlanFormSchema, toSheetPlanFormValues(project), { showsErrorsImmediately: true });
+  const plannedProject = form.output && setSheetPlan(project, form.output);
+  const pieceCount = plannedProject && getTargetPieceCount(plannedProject);
   const projectHref = getProjectHref(project.id);
 
   function savePlan(sheetPlan: SheetPlan | undefined): Promise<boolean> {
@@ -68,7 +81,7 @@ export function SheetPlanForm({ project, suggestedLossPercent, onChange }: Sheet
       onSave={savePlan}
       onSaved={() => goBack(projectHref)}
     >
-      <SheetEstimateCard plannedProject={form.output && setSheetPlan(project, form.output)} />
+      <SheetEstimateCard plannedProject={plannedProject} />
       <View style={layout.tightStack}>
         <View style={layout.columns}>
           {renderField('lossPercent', 'Loss per pass (%)', '0')}
@@ -100,6 +113,17 @@ export function SheetPlanForm({ project, suggestedLossPercent, onChange }: Sheet
           {renderField('piecesPerSheet', 'Pieces per sheet')}
           {renderField('pieceCount', 'Pieces wanted')}
         </View>
+        {form.values.piecesPerSheet !== '' && form.values.pieceCount === '' && (
+          <ChipRow>
+            <Chip
+              label={`My target of ${project.targetEdition} is in pieces`}
+              onPress={() => form.setValues({ pieceCount: String(project.targetEdition) })}
+            />
+          </ChipRow>
+        )}
+        {plannedProject && pieceCount !== undefined && (
+          <AppText variant="bodyStrong">{`Target: ${formatCount(plannedProject.targetEdition, 'sheet')} for ${formatCount(pieceCount, 'piece')}`}</AppText>
+        )}
       </Section>
     </FormScreen>
   );

@@ -61,8 +61,6 @@ export function Button({
   );
 }
 
-const BUTTON_HEIGHT = sizes.control + spacing.xs;
-
 const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
@@ -73,9 +71,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.card,
   },
-  filled: { minHeight: BUTTON_HEIGHT },
+  filled: { minHeight: sizes.button },
   outline: {
-    minHeight: BUTTON_HEIGHT,
+    minHeight: sizes.button,
     paddingHorizontal: spacing.md,
     borderWidth: 1,
     borderColor: colors.outline,

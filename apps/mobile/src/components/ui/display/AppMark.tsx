@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { APP_MARK } from '../../../theme/appMark';
 
-const MARK_SIZE = 132;
+const MARK_SIZE = 104;
 
 export function AppMark(): ReactNode {
   return (

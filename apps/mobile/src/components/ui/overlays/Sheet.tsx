@@ -8,7 +8,7 @@ import { colors, durationsMs, layout, radii, spacing } from '../../../theme';
 import { Button } from '../controls/Button';
 import { AppText } from '../display/AppText';
 import { IsInSheetContext } from '../fields/Input';
-import { SheetFooter, SheetFooterContext } from './SheetFooter';
+import { SheetFooter, SheetFooterContext, useSheetFooterHeight } from './SheetFooter';
 import { DISCARD_CONFIRMATION, useConfirm } from './useConfirm';
 
 export interface SheetHandle {
@@ -20,7 +20,7 @@ interface SheetProps {
   title: string;
   /** A stray swipe, a tap outside or Android's back button then asks before closing. */
   hasUnsavedChanges?: boolean;
-  /** Stays in view while the content scrolls. */
+  /** One button, which stays in view while the content scrolls. */
   footer?: ReactNode;
   /** Must unmount the sheet. */
   onClose: () => void;
@@ -28,6 +28,11 @@ interface SheetProps {
 
 const CLOSED_INDEX = -1;
 const ANIMATION_CONFIG = { duration: durationsMs.normal };
+
+// The library's own handle announces itself as an adjustable control, which it is not here.
+function Grabber(): ReactNode {
+  return <View style={styles.grabber} />;
+}
 
 /**
  * A bottom sheet that opens when it mounts; show it with `useOverlay`. Each opening is a new
@@ -42,6 +47,7 @@ export function Sheet({
   children,
 }: PropsWithChildren<SheetProps>): ReactNode {
   const insets = useSafeAreaInsets();
+  const footerHeight = useSheetFooterHeight();
   const confirm = useConfirm();
   const animatedIndex = useSharedValue(CLOSED_INDEX);
   const scrimOpacity = useAnimatedStyle(() => ({ opacity: animatedIndex.get() - CLOSED_INDEX }));
@@ -82,7 +88,7 @@ export function Sheet({
           animatedIndex={animatedIndex}
           animationConfigs={ANIMATION_CONFIG}
           backgroundComponent={null}
-          handleComponent={null}
+          handleComponent={Grabber}
           enableOverDrag={false}
           enablePanDownToClose={!hasUnsavedChanges}
           keyboardBlurBehavior="restore"
@@ -90,9 +96,14 @@ export function Sheet({
           onClose={onClose}
           style={styles.sheet}
         >
-          <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
-            <View style={[layout.contentColumn, styles.content]}>
-              <View style={styles.grabber} />
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              style={[
+                layout.contentColumn,
+                styles.content,
+                { paddingBottom: insets.bottom + (footer ? footerHeight + spacing.xs : spacing.lg) },
+              ]}
+            >
               <View style={layout.row}>
                 <AppText role="heading" variant="title" numberOfLines={2} style={layout.fill}>
                   {title}
@@ -119,14 +130,13 @@ const styles = StyleSheet.create({
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
   },
   grabber: {
     alignSelf: 'center',
     width: 40,
     height: 4,
-    marginBottom: -spacing.sm,
+    marginTop: spacing.sm,
+    marginBottom: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.outline,
   },
