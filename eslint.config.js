@@ -69,6 +69,8 @@ module.exports = defineConfig([
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     languageOptions: { parserOptions: { project: './tsconfig.json' } },
+    // Workspace packages are symlinks, and the zones need their real paths.
+    settings: { 'import/resolver': { node: { preserveSymlinks: false } } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-floating-promises': 'error',

@@ -37,35 +37,35 @@ const SCENARIOS = [
     fileTexts: {},
     before: 'empty',
     after: 'new',
-    act: (storage) => storage.save(JOURNALS.new),
+    act: (storage) => storage.saveJournal(JOURNALS.new),
   },
   {
     name: 'a later save',
     fileTexts: { [MAIN_FILE]: TEXTS.old, [PREVIOUS_FILE]: TEXTS.older },
     before: 'old',
     after: 'new',
-    act: (storage) => storage.save(JOURNALS.new),
+    act: (storage) => storage.saveJournal(JOURNALS.new),
   },
   {
     name: 'an import',
     fileTexts: { [MAIN_FILE]: TEXTS.old },
     before: 'old',
     after: 'new',
-    act: (storage) => storage.replace(JOURNALS.new, NOW),
+    act: (storage) => storage.replaceJournal(JOURNALS.new, NOW),
   },
   {
     name: 'an import over an unreadable journal',
     fileTexts: { [MAIN_FILE]: DAMAGED_TEXT, [PREVIOUS_FILE]: DAMAGED_TEXT },
     before: 'damaged',
     after: 'new',
-    act: (storage) => storage.replace(JOURNALS.new, NOW),
+    act: (storage) => storage.replaceJournal(JOURNALS.new, NOW),
   },
   {
     name: 'bringing back a replaced journal',
     fileTexts: { [MAIN_FILE]: TEXTS.old, [SNAPSHOT_FILE]: TEXTS.older },
     before: 'old',
     after: 'older',
-    act: (storage) => storage.replace(JOURNALS.older, NOW, { fileName: SNAPSHOT_FILE }),
+    act: (storage) => storage.replaceJournal(JOURNALS.older, NOW, { fileName: SNAPSHOT_FILE }),
   },
 ];
 
@@ -106,7 +106,7 @@ async function forEachOperation(faultKind, runCase: (fault: Fault) => Promise<{ 
 export function describeFaultTolerance(createFileStore: (disk: MemoryDisk) => FileStore) {
   async function openStorage(disk) {
     const storage = createJournalStorage(createFileStore(disk));
-    const result = await storage.load();
+    const result = await storage.loadJournal();
     return {
       storage,
       journalName: result.status === 'loaded' ? getJournalName(result.journal) : result.failure,
@@ -150,8 +150,8 @@ export function describeFaultTolerance(createFileStore: (disk: MemoryDisk) => Fi
         const restartedDisk = run.disk.clone();
         const { storage, journalName } = await openStorage(restartedDisk);
         await (journalName === 'damaged'
-          ? storage.replace(JOURNALS.secondTry, NOW)
-          : storage.save(JOURNALS.secondTry));
+          ? storage.replaceJournal(JOURNALS.secondTry, NOW)
+          : storage.saveJournal(JOURNALS.secondTry));
         expect(await getJournalNameAfterRestart(restartedDisk)).toBe('secondTry');
         return run;
       });
@@ -180,12 +180,12 @@ export function describeFaultTolerance(createFileStore: (disk: MemoryDisk) => Fi
     test('a retry after a save that failed at any operation leaves a whole journal', async () => {
       const firstSave = {
         fileTexts: { [MAIN_FILE]: TEXTS.old },
-        act: (storage) => storage.save(JOURNALS.firstTry),
+        act: (storage) => storage.saveJournal(JOURNALS.firstTry),
       };
       await forEachOperation({ isCrash: false, effect: 'half' }, async (firstFault) => {
         await forEachOperation(faultKind, async (secondFault) => {
           const { disk, storage } = await runScenario(firstSave, firstFault);
-          const retry = await runWithFault(disk, secondFault, () => storage.save(JOURNALS.secondTry));
+          const retry = await runWithFault(disk, secondFault, () => storage.saveJournal(JOURNALS.secondTry));
           const acceptedNames = retry.isReportedDone ? ['secondTry'] : ['old', 'firstTry', 'secondTry'];
           expect(acceptedNames).toContain(await getJournalNameAfterRestart(disk));
           return retry;

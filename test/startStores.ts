@@ -12,17 +12,17 @@ export async function startStores(device: TestDevice) {
   const stop = startAppStores(stores);
   await flushPromises();
 
-  async function commit(change) {
-    await stores.journalStore.getState().commit(change);
+  async function commitChange(change) {
+    await stores.journalStore.getState().commitChange(change);
     await flushPromises();
   }
 
   return {
     ...stores,
     stop,
-    commit,
+    commitChange,
     commitToProject: (projectId, change) =>
-      commit((journal, context) => changeProject(journal, projectId, change, context)),
+      commitChange((journal, context) => changeProject(journal, projectId, change, context)),
     getJournal: () => stores.journalStore.getState().journal,
     async resume() {
       resumeAppStores(stores);

@@ -65,14 +65,14 @@ export function createDexieFileStore(databaseName: string): FileStore {
     readText: async (fileName) => new TextDecoder().decode(await readBytes(fileName)),
     readBytes,
 
-    write: (fileName, content) =>
+    writeFile: (fileName, content) =>
       database.transaction('rw', files, chunks, () => writeFile(fileName, content)),
 
     // The unique index on `fileName` rejects a destination that exists.
-    async move(sourceName, destinationName) {
+    async moveFile(sourceName, destinationName) {
       await files.update((await getExistingFile(sourceName)).fileId, { fileName: destinationName });
     },
 
-    delete: deleteFile,
+    deleteFile: deleteFile,
   };
 }

@@ -10,5 +10,5 @@ export function getSampleDatabaseName(now: number): string {
 
 export async function seedSampleStudio({ files, clock, createId }: Services): Promise<void> {
   if ((await files.listFileNames()).length > 0) return;
-  await files.write(MAIN_FILE, encodeJournal(createSampleJournal({ now: clock.getNow(), createId })));
+  await files.writeFile(MAIN_FILE, encodeJournal(createSampleJournal({ now: clock.getNow(), createId })));
 }

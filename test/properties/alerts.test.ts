@@ -46,7 +46,7 @@ test('after any edits, status changes, settings changes and restarts, exactly th
           jest.setSystemTime(Date.now() + step.seed.count * MINUTE);
           await app.resume();
         } else {
-          await app.commit(toJournalChange(step));
+          await app.commitChange(toJournalChange(step));
         }
 
         const pendingTexts = device.reminderScheduler.pendingAlerts.map(

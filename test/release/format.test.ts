@@ -29,7 +29,7 @@ test('a version 1 journal opens and saves whole', async () => {
   const device = createTestDevice();
   device.disk.setText(MAIN_FILE, fixtureText);
   const storage = createJournalStorage(device.files);
-  await storage.save((await storage.load()).journal);
+  await storage.saveJournal((await storage.loadJournal()).journal);
   expect(device.readJournal()).toEqual(fixture);
 });
 

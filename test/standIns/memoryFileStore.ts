@@ -7,15 +7,15 @@ export function createMemoryFileStore(disk: MemoryDisk, { writeDelayMs = 0 } = {
     getSize: async (fileName) => disk.getSize(fileName),
     readText: async (fileName) => disk.read(fileName).toString(),
     readBytes: async (fileName) => disk.read(fileName),
-    async write(fileName, chunks) {
+    async writeFile(fileName, chunks) {
       disk.create(fileName);
       for (const chunk of chunks) {
         if (writeDelayMs > 0) await new Promise((resolve) => setTimeout(resolve, writeDelayMs));
         disk.append(fileName, chunk);
       }
     },
-    move: async (sourceName, destinationName) => disk.move(sourceName, destinationName),
-    async delete(fileName) {
+    moveFile: async (sourceName, destinationName) => disk.move(sourceName, destinationName),
+    async deleteFile(fileName) {
       if (disk.getSize(fileName) !== undefined) disk.delete(fileName);
     },
   };

@@ -30,7 +30,7 @@ export default function RootLayout(): ReactNode {
   const { showToast } = useJournalActions();
 
   async function retryLoad(options?: LoadOptions): Promise<void> {
-    await journalStore.getState().load(options);
+    await journalStore.getState().loadJournal(options);
     if (journalStore.getState().loadStatus !== 'loaded')
       showToast({ text: "It still can't be opened", isError: true });
   }

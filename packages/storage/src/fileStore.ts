@@ -13,13 +13,13 @@ export interface FileStore {
    * Replaces the file's content with `chunks`, and yields to the event loop between them.
    * A chunk's buffer is reused for the next chunk, so it must not be retained.
    */
-  write(fileName: string, chunks: Iterable<Uint8Array>): Promise<void>;
+  writeFile(fileName: string, chunks: Iterable<Uint8Array>): Promise<void>;
 
   /** Rejects when `destinationName` exists. Not atomic: a failure can leave a partial destination. */
-  move(sourceName: string, destinationName: string): Promise<void>;
+  moveFile(sourceName: string, destinationName: string): Promise<void>;
 
   /** Does nothing when the file does not exist. */
-  delete(fileName: string): Promise<void>;
+  deleteFile(fileName: string): Promise<void>;
 }
 
 export async function hasFile(files: FileStore, fileName: string): Promise<boolean> {

@@ -20,13 +20,13 @@ function setUpStorage(fileTexts = {}, fileStoreOverrides = {}) {
 describe('load', () => {
   test('a fresh install starts empty and writes nothing', async () => {
     const { storage, disk } = setUpStorage();
-    expect(await storage.load()).toMatchObject({ status: 'loaded', journal: { projects: [] } });
+    expect(await storage.loadJournal()).toMatchObject({ status: 'loaded', journal: { projects: [] } });
     expect(disk.files.size).toBe(0);
   });
 
   test('accepts a byte order mark', async () => {
     const { storage } = setUpStorage({ [MAIN_FILE]: `\uFEFF${journalText}` });
-    expect(await storage.load()).toEqual({ status: 'loaded', journal, wasMainFileDamaged: false });
+    expect(await storage.loadJournal()).toEqual({ status: 'loaded', journal, wasMainFileDamaged: false });
   });
 
   test.each([
@@ -37,7 +37,7 @@ describe('load', () => {
     JSON.stringify({ ...journal, projects: [{}] }),
   ])('sets aside the damaged text %p and opens the previous copy', async (damagedText) => {
     const { storage, disk } = setUpStorage({ [MAIN_FILE]: damagedText, [PREVIOUS_FILE]: journalText });
-    expect(await storage.load()).toEqual({ status: 'loaded', journal, wasMainFileDamaged: true });
+    expect(await storage.loadJournal()).toEqual({ status: 'loaded', journal, wasMainFileDamaged: true });
     expect(disk.getText('journal.damaged-1.json')).toBe(damagedText);
   });
 
@@ -47,7 +47,7 @@ describe('load', () => {
       [PREVIOUS_FILE]: journalText,
       'journal.damaged-1.json': 'first',
     });
-    await storage.load();
+    await storage.loadJournal();
     expect([disk.getText('journal.damaged-1.json'), disk.getText('journal.damaged-2.json')]).toEqual([
       'first',
       'second',
@@ -56,12 +56,12 @@ describe('load', () => {
 
   test('does not fall back to the previous copy of a newer journal', async () => {
     const { storage } = setUpStorage({ [MAIN_FILE]: newerText, [PREVIOUS_FILE]: journalText });
-    expect(await storage.load()).toEqual({ status: 'failed', failure: 'newerVersion' });
+    expect(await storage.loadJournal()).toEqual({ status: 'failed', failure: 'newerVersion' });
   });
 
   test('opens the previous copy without reading the main file when asked to', async () => {
     const { storage } = setUpStorage({ [MAIN_FILE]: newerText, [PREVIOUS_FILE]: journalText });
-    expect(await storage.load({ treatMainFileAsDamaged: true })).toEqual({
+    expect(await storage.loadJournal({ treatMainFileAsDamaged: true })).toEqual({
       status: 'loaded',
       journal,
       wasMainFileDamaged: true,
@@ -74,8 +74,8 @@ describe('load', () => {
     ['ioError', journalText, { readText: () => Promise.reject(new Error('EIO')) }],
   ])('the failure %s blocks saving', async (failure, text, fileStoreOverrides) => {
     const { storage, disk } = setUpStorage({ [MAIN_FILE]: text }, fileStoreOverrides);
-    expect(await storage.load()).toEqual({ status: 'failed', failure });
-    await expect(storage.save(buildJournal())).rejects.toThrow('requires a successful load');
+    expect(await storage.loadJournal()).toEqual({ status: 'failed', failure });
+    await expect(storage.saveJournal(buildJournal())).rejects.toThrow('requires a successful load');
     expect(disk.getText(MAIN_FILE)).toBe(text);
   });
 });
@@ -83,24 +83,24 @@ describe('load', () => {
 describe('save', () => {
   test('keeps the last journal as the previous copy', async () => {
     const { storage, disk } = setUpStorage({ [MAIN_FILE]: journalText });
-    await storage.load();
-    await storage.save(buildJournal());
+    await storage.loadJournal();
+    await storage.saveJournal(buildJournal());
     expect(disk.getText(PREVIOUS_FILE)).toBe(journalText);
   });
 
   test('rejects a write that silently lost bytes', async () => {
     const { storage, disk } = setUpStorage({ [MAIN_FILE]: journalText });
-    await storage.load();
+    await storage.loadJournal();
     disk.append = () => undefined;
-    await expect(storage.save(buildJournal())).rejects.toThrow('Short write');
+    await expect(storage.saveJournal(buildJournal())).rejects.toThrow('Short write');
   });
 });
 
 describe('replace', () => {
   test('keeps the replaced journal as a snapshot', async () => {
     const { storage, files } = setUpStorage({ [MAIN_FILE]: journalText });
-    await storage.load();
-    await storage.replace(buildJournal(), NOW);
+    await storage.loadJournal();
+    await storage.replaceJournal(buildJournal(), NOW);
     const [snapshot] = await listSnapshots(files);
     expect(snapshot).toMatchObject({ replacedAt: NOW, projectCount: 1 });
     expect(await readSnapshot(files, snapshot)).toEqual(journal);
@@ -108,15 +108,15 @@ describe('replace', () => {
 
   test('keeps no snapshot of an empty journal', async () => {
     const { storage, files } = setUpStorage();
-    await storage.load();
-    await storage.replace(journal, NOW);
+    await storage.loadJournal();
+    await storage.replaceJournal(journal, NOW);
     expect(await listSnapshots(files)).toEqual([]);
   });
 
   test('keeps the five newest snapshots', async () => {
     const { storage, files } = setUpStorage({ [MAIN_FILE]: journalText });
-    await storage.load();
-    for (let importCount = 0; importCount < 7; importCount += 1) await storage.replace(journal, NOW);
+    await storage.loadJournal();
+    for (let importCount = 0; importCount < 7; importCount += 1) await storage.replaceJournal(journal, NOW);
     expect((await listSnapshots(files)).map((snapshot) => snapshot.sequenceNumber)).toEqual([7, 6, 5, 4, 3]);
   });
 });

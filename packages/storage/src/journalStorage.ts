@@ -1,29 +1,29 @@
 import { hasRecords, type Journal } from '@print-studio/journal';
 import { JOURNAL_FILES, MAIN_FILE, PREVIOUS_FILE, TEMP_FILE } from './fileNames';
 import { hasFile, type FileStore } from './fileStore';
-import { loadJournal, type LoadOptions, type LoadResult } from './loadJournal';
+import { openStoredJournal, type LoadOptions, type LoadResult } from './openStoredJournal';
 import { quarantineFile } from './quarantineFile';
 import { deleteOldSnapshots, writeSnapshot, type Snapshot } from './snapshots';
 import { writeJournalFile } from './writeJournalFile';
 
 /** Calls must not overlap. A complete journal is on disk at every step of every call. */
 export interface JournalStorage {
-  load(options?: LoadOptions): Promise<LoadResult>;
+  loadJournal(options?: LoadOptions): Promise<LoadResult>;
 
   /** Rejects until a load has succeeded, so that an unreadable journal is never overwritten. */
-  save(journal: Journal): Promise<void>;
+  saveJournal(journal: Journal): Promise<void>;
 
   /**
    * Saves an imported journal and keeps what it replaces: a loaded journal as a snapshot,
    * unreadable files in quarantine. `source` is the snapshot that `journal` was read from, if any.
    */
-  replace(journal: Journal, now: number, source?: Snapshot): Promise<void>;
+  replaceJournal(journal: Journal, now: number, source?: Snapshot): Promise<void>;
 
   /** Returns the stored file unparsed, or `undefined` when there is none. */
   readRawFile(): Promise<Uint8Array | undefined>;
 }
 
-/** A failed clean-up leaves only a spare file, and must not change the outcome of the call. */
+/** A failed clean-up leaves only an unused file, and must not change the outcome of the call. */
 async function runCleanup(cleanUp: () => Promise<void>): Promise<void> {
   await cleanUp().catch(() => undefined);
 }
@@ -33,8 +33,8 @@ export function createJournalStorage(files: FileStore): JournalStorage {
   // False after a save fails between its two moves: the previous copy is then the only good one.
   let isMainFileTrusted = true;
 
-  async function load(options: LoadOptions = {}): Promise<LoadResult> {
-    const result = await loadJournal(files, options);
+  async function loadJournal(options: LoadOptions = {}): Promise<LoadResult> {
+    const result = await openStoredJournal(files, options);
     storedJournal = result.status === 'loaded' ? result.journal : undefined;
     isMainFileTrusted = true;
     return result;
@@ -42,26 +42,26 @@ export function createJournalStorage(files: FileStore): JournalStorage {
 
   async function promoteTempFile(): Promise<void> {
     if (isMainFileTrusted && (await hasFile(files, MAIN_FILE))) {
-      await files.delete(PREVIOUS_FILE);
-      await files.move(MAIN_FILE, PREVIOUS_FILE);
+      await files.deleteFile(PREVIOUS_FILE);
+      await files.moveFile(MAIN_FILE, PREVIOUS_FILE);
     } else {
-      await files.delete(MAIN_FILE);
+      await files.deleteFile(MAIN_FILE);
     }
     isMainFileTrusted = false;
-    await files.move(TEMP_FILE, MAIN_FILE);
+    await files.moveFile(TEMP_FILE, MAIN_FILE);
     isMainFileTrusted = true;
   }
 
-  async function save(journal: Journal): Promise<void> {
-    if (!storedJournal) throw new Error('save() requires a successful load()');
+  async function saveJournal(journal: Journal): Promise<void> {
+    if (!storedJournal) throw new Error('saveJournal requires a successful loadJournal');
     try {
       await writeJournalFile(files, TEMP_FILE, journal);
       await promoteTempFile();
     } catch (error) {
       // The change is reported as failed, so the next launch must not find it.
       await runCleanup(async () => {
-        await files.delete(TEMP_FILE);
-        if (!isMainFileTrusted) await files.delete(MAIN_FILE);
+        await files.deleteFile(TEMP_FILE);
+        if (!isMainFileTrusted) await files.deleteFile(MAIN_FILE);
       });
       throw error;
     }
@@ -77,31 +77,31 @@ export function createJournalStorage(files: FileStore): JournalStorage {
     storedJournal = journal;
   }
 
-  async function replace(journal: Journal, now: number, source?: Snapshot): Promise<void> {
+  async function replaceJournal(journal: Journal, now: number, source?: Snapshot): Promise<void> {
     if (!storedJournal) return replaceUnreadableFiles(journal);
 
     const snapshotFileName = hasRecords(storedJournal)
       ? await writeSnapshot(files, storedJournal, now)
       : undefined;
     try {
-      await save(journal);
+      await saveJournal(journal);
     } catch (error) {
-      if (snapshotFileName) await runCleanup(() => files.delete(snapshotFileName));
+      if (snapshotFileName) await runCleanup(() => files.deleteFile(snapshotFileName));
       throw error;
     }
     await runCleanup(async () => {
-      if (source) await files.delete(source.fileName);
+      if (source) await files.deleteFile(source.fileName);
       await deleteOldSnapshots(files);
     });
   }
 
   async function readRawFile(): Promise<Uint8Array | undefined> {
     for (const fileName of JOURNAL_FILES) {
-      // An empty file holds nothing to rescue, so the next copy is tried.
+      // An empty file has no data to export, so the next copy is tried.
       if (await files.getSize(fileName)) return files.readBytes(fileName);
     }
     return undefined;
   }
 
-  return { load, save, replace, readRawFile };
+  return { loadJournal, saveJournal, replaceJournal, readRawFile };
 }

@@ -9,5 +9,5 @@ export async function quarantineFile(files: FileStore, fileName: string): Promis
   if (!(await hasFile(files, fileName))) return;
   let index = 1;
   while (await hasFile(files, getQuarantineFileName(index))) index += 1;
-  await files.move(fileName, getQuarantineFileName(index));
+  await files.moveFile(fileName, getQuarantineFileName(index));
 }

@@ -37,7 +37,7 @@ export async function writeSnapshot(files: FileStore, journal: Journal, now: num
   const sequenceNumber = (newestSnapshot?.sequenceNumber ?? 0) + 1;
   const fileName = `journal.replaced-${sequenceNumber}-${now}-${journal.projects.length}.json`;
   await writeJournalFile(files, SNAPSHOT_TEMP_FILE, journal);
-  await files.move(SNAPSHOT_TEMP_FILE, fileName);
+  await files.moveFile(SNAPSHOT_TEMP_FILE, fileName);
   return fileName;
 }
 
@@ -50,5 +50,5 @@ export async function readSnapshot(files: FileStore, { fileName }: Snapshot): Pr
 
 export async function deleteOldSnapshots(files: FileStore): Promise<void> {
   for (const { fileName } of (await listSnapshots(files)).slice(MAX_SNAPSHOT_COUNT))
-    await files.delete(fileName);
+    await files.deleteFile(fileName);
 }

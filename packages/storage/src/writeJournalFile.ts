@@ -12,7 +12,7 @@ export async function writeJournalFile(files: FileStore, fileName: string, journ
     }
   }
 
-  await files.write(fileName, encodeAndMeasure());
+  await files.writeFile(fileName, encodeAndMeasure());
   const actualSize = await files.getSize(fileName);
   if (actualSize !== expectedSize) {
     throw new Error(

@@ -9,7 +9,7 @@ export const deviceBackupTransfer: BackupTransfer = {
     const exportDirectory = new Directory(Paths.cache, 'exports');
     // The last export is deleted only now: its receiver may read it after the share sheet closes.
     if (exportDirectory.exists) exportDirectory.delete();
-    await createDeviceFileStore(exportDirectory).write(fileName, chunks);
+    await createDeviceFileStore(exportDirectory).writeFile(fileName, chunks);
     await shareAsync(new File(exportDirectory, fileName).uri, { mimeType: 'application/json' });
   },
 

@@ -16,7 +16,7 @@ describeFaultTolerance(createFileStore);
 
 test('a write yields between chunks', async () => {
   requestIdleCallback.mockClear();
-  await createFileStore(new MemoryDisk()).write('file', [
+  await createFileStore(new MemoryDisk()).writeFile('file', [
     Buffer.from('a'),
     Buffer.from('b'),
     Buffer.from('c'),

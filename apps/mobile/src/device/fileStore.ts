@@ -24,7 +24,7 @@ export function createDeviceFileStore(directory: Directory): FileStore {
 
     readBytes: (fileName) => getFile(fileName).bytes(),
 
-    async write(fileName, chunks) {
+    async writeFile(fileName, chunks) {
       const file = getFile(fileName);
       file.create({ overwrite: true, intermediates: true });
       const handle = file.open();
@@ -40,9 +40,9 @@ export function createDeviceFileStore(directory: Directory): FileStore {
       }
     },
 
-    move: (sourceName, destinationName) => getFile(sourceName).move(getFile(destinationName)),
+    moveFile: (sourceName, destinationName) => getFile(sourceName).move(getFile(destinationName)),
 
-    async delete(fileName) {
+    async deleteFile(fileName) {
       const file = getFile(fileName);
       if (file.exists) file.delete();
     },

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 export interface ExclusiveAction {
   isRunning: boolean;
-  run: () => Promise<void>;
+  runAction: () => Promise<void>;
 }
 
 /** Ignores calls made while `action` is still running, such as the second half of a double tap. */
@@ -10,7 +10,7 @@ export function useExclusiveAction(action: () => Promise<void>): ExclusiveAction
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 
-  async function run(): Promise<void> {
+  async function runAction(): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
@@ -22,5 +22,5 @@ export function useExclusiveAction(action: () => Promise<void>): ExclusiveAction
     }
   }
 
-  return { isRunning, run };
+  return { isRunning, runAction };
 }

@@ -27,7 +27,7 @@ export interface Form<Values, Output> {
   /** For nested and composite fields; `path` is a dot path such as `components.0.parts`. */
   bindError: (path: string) => FieldErrorProps;
   /** Shows every error from now on, focuses the first invalid field, and returns `output`. */
-  validate: () => Output | undefined;
+  validateValues: () => Output | undefined;
 }
 
 interface FormOptions {
@@ -72,7 +72,7 @@ export function useForm<Values extends object, Output>(
     };
   }
 
-  function validate(): Output | undefined {
+  function validateValues(): Output | undefined {
     setShowsErrors(true);
     const [, firstInvalidInput] = [...inputsByPath].find(([path]) => errors[path]) ?? [];
     firstInvalidInput?.focus();
@@ -80,5 +80,5 @@ export function useForm<Values extends object, Output>(
   }
 
   const isDirty = JSON.stringify(values) !== JSON.stringify(pristineValues);
-  return { values, output, isDirty, setValues, bindText, bindError, validate };
+  return { values, output, isDirty, setValues, bindText, bindError, validateValues };
 }

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import type { Form } from './useForm';
 
 export interface FormSubmitOptions<Output> {
-  form: Pick<Form<never, Output>, 'validate' | 'isDirty'>;
+  form: Pick<Form<never, Output>, 'validateValues' | 'isDirty'>;
   /** Resolves with `false` to keep the form open with its values. */
   onSave: (output: Output) => Promise<boolean>;
   onSaved: () => void;
@@ -10,7 +10,7 @@ export interface FormSubmitOptions<Output> {
 
 interface FormSubmit {
   isSaving: boolean;
-  submit: () => Promise<void>;
+  submitForm: () => Promise<void>;
 }
 
 /** Saves at most once: the lock is released only by a failure, so a double tap cannot add a record twice. */
@@ -18,9 +18,9 @@ export function useFormSubmit<Output>({ form, onSave, onSaved }: FormSubmitOptio
   const isLockedRef = useRef(false);
   const [isSaving, setIsSaving] = useState(false);
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     if (isLockedRef.current) return;
-    const output = form.validate();
+    const output = form.validateValues();
     if (output === undefined) return;
 
     isLockedRef.current = true;
@@ -33,5 +33,5 @@ export function useFormSubmit<Output>({ form, onSave, onSaved }: FormSubmitOptio
     }
   }
 
-  return { isSaving, submit };
+  return { isSaving, submitForm };
 }

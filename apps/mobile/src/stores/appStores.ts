@@ -30,27 +30,27 @@ export function createAppStores(
   };
 }
 
-/** Loads the journal, and keeps the clock and the alerts in step with it. Returns the stop function. */
+/** Loads the journal, and updates the clock and the alerts after each change. Returns the stop function. */
 export function startAppStores({ journalStore, clockStore, reminderStore }: AppStores): () => void {
   const unsubscribe = journalStore.subscribe(({ journal }, previous) => {
     if (journal.projects === previous.journal.projects && journal.settings === previous.journal.settings)
       return;
-    clockStore.getState().tick();
+    clockStore.getState().refreshTime();
 
     const { syncAlerts, syncAlertsAfterChange } = reminderStore.getState();
     void (previous.loadStatus === 'loading' ? syncAlerts() : syncAlertsAfterChange());
   });
-  void journalStore.getState().load();
+  void journalStore.getState().loadJournal();
 
   return () => {
     unsubscribe();
-    clockStore.getState().stop();
-    reminderStore.getState().stop();
+    clockStore.getState().stopTimer();
+    reminderStore.getState().cancelRetry();
   };
 }
 
 /** Timers are paused in the background, where the time, the time zone and the permission can change. */
 export function resumeAppStores({ clockStore, reminderStore }: AppStores): void {
-  clockStore.getState().tick();
+  clockStore.getState().refreshTime();
   void reminderStore.getState().syncAlerts();
 }

@@ -8,8 +8,8 @@ export interface ClockState {
   now: number;
   today: LocalDate;
   /** Reads the clock and schedules the next tick. */
-  tick: () => void;
-  stop: () => void;
+  refreshTime: () => void;
+  stopTimer: () => void;
 }
 
 export function createClockStore(clock: Clock, journalStore: JournalStore): StoreApi<ClockState> {
@@ -19,13 +19,16 @@ export function createClockStore(clock: Clock, journalStore: JournalStore): Stor
     now: clock.getNow(),
     today: toLocalDate(clock.getNow()),
 
-    tick: () => {
+    refreshTime: () => {
       const now = clock.getNow();
       set({ now, today: toLocalDate(now) });
       clearTimeout(tickTimeout);
-      tickTimeout = setTimeout(get().tick, getNextTickDelay(journalStore.getState().journal.projects, now));
+      tickTimeout = setTimeout(
+        get().refreshTime,
+        getNextTickDelay(journalStore.getState().journal.projects, now),
+      );
     },
 
-    stop: () => clearTimeout(tickTimeout),
+    stopTimer: () => clearTimeout(tickTimeout),
   }));
 }

@@ -6,8 +6,8 @@ import { createJournalStore } from './journalStore';
 async function setUpStore() {
   const device = createTestDevice({ settings: { dueSoonDays: 1 } }, { writeDelayMs: 100 });
   const store = createJournalStore(device);
-  await store.getState().load();
-  const writeSpy = jest.spyOn(device.files, 'write');
+  await store.getState().loadJournal();
+  const writeSpy = jest.spyOn(device.files, 'writeFile');
   return {
     ...store.getState(),
     device,
@@ -29,8 +29,8 @@ async function listOutcomes(...promises) {
 beforeEach(() => jest.useFakeTimers());
 
 test('a change is published only after its write', async () => {
-  const { commit, getDays } = await setUpStore();
-  commit(incrementDays);
+  const { commitChange, getDays } = await setUpStore();
+  commitChange(incrementDays);
   await jest.advanceTimersByTimeAsync(99);
   expect(getDays()).toBe(1);
   await jest.advanceTimersByTimeAsync(1);
@@ -38,37 +38,46 @@ test('a change is published only after its write', async () => {
 });
 
 test('changes that arrive during a write share the next write', async () => {
-  const { commit, getDays, writeSpy } = await setUpStore();
-  commit(incrementDays);
+  const { commitChange, getDays, writeSpy } = await setUpStore();
+  commitChange(incrementDays);
   await jest.advanceTimersByTimeAsync(10);
-  await listOutcomes(commit(incrementDays), commit(incrementDays), commit(incrementDays));
+  await listOutcomes(commitChange(incrementDays), commitChange(incrementDays), commitChange(incrementDays));
   expect(getDays()).toBe(5);
   expect(writeSpy).toHaveBeenCalledTimes(2);
 });
 
 test('a failed write rejects its whole batch and publishes nothing', async () => {
-  const { commit, getDays, device } = await setUpStore();
+  const { commitChange, getDays, device } = await setUpStore();
   device.disk.isFull = true;
-  expect(await listOutcomes(commit(incrementDays), commit(incrementDays))).toEqual(['rejected', 'rejected']);
+  expect(await listOutcomes(commitChange(incrementDays), commitChange(incrementDays))).toEqual([
+    'rejected',
+    'rejected',
+  ]);
   expect(getDays()).toBe(1);
 });
 
 test('a change that throws does not affect the rest of its batch', async () => {
-  const { commit } = await setUpStore();
+  const { commitChange } = await setUpStore();
   function throwError() {
     throw new Error('Injected rule failure');
   }
-  expect(await listOutcomes(commit(throwError), commit(incrementDays))).toEqual(['rejected', 'fulfilled']);
+  expect(await listOutcomes(commitChange(throwError), commitChange(incrementDays))).toEqual([
+    'rejected',
+    'fulfilled',
+  ]);
 });
 
 test('a change that returns the same journal writes nothing', async () => {
-  const { commit, writeSpy } = await setUpStore();
-  await commit((journal) => journal);
+  const { commitChange, writeSpy } = await setUpStore();
+  await commitChange((journal) => journal);
   expect(writeSpy).not.toHaveBeenCalled();
 });
 
 test('an import waits for the write in progress', async () => {
-  const { commit, replace, device } = await setUpStore();
-  await listOutcomes(commit(incrementDays), replace(buildJournal({ settings: { dueSoonDays: 9 } })));
+  const { commitChange, replaceJournal, device } = await setUpStore();
+  await listOutcomes(
+    commitChange(incrementDays),
+    replaceJournal(buildJournal({ settings: { dueSoonDays: 9 } })),
+  );
   expect(device.readJournal().settings.dueSoonDays).toBe(9);
 });

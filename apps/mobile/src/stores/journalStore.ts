@@ -20,10 +20,10 @@ export interface JournalState {
   loadStatus: 'loading' | 'loaded' | LoadFailure;
   hasRecoveryNotice: boolean;
 
-  load: (options?: LoadOptions) => Promise<void>;
+  loadJournal: (options?: LoadOptions) => Promise<void>;
   /** Rejects when `change` throws or the write fails. Changes that arrive during a write share the next one. */
-  commit: (change: JournalChange) => Promise<void>;
-  replace: (journal: Journal, source?: Snapshot) => Promise<void>;
+  commitChange: (change: JournalChange) => Promise<void>;
+  replaceJournal: (journal: Journal, source?: Snapshot) => Promise<void>;
   readRawFile: () => Promise<Uint8Array | undefined>;
   dismissRecoveryNotice: () => void;
 }
@@ -56,7 +56,7 @@ export function createJournalStore({
   createId,
 }: Pick<Services, 'files' | 'clock' | 'createId'>): JournalStore {
   const storage = createJournalStorage(files);
-  const enqueue = createTaskQueue();
+  const enqueueTask = createTaskQueue();
   const queuedChanges: QueuedChange[] = [];
 
   return createStore<JournalState>()((set, get) => {
@@ -64,7 +64,7 @@ export function createJournalStore({
       const batch = queuedChanges.splice(0);
       const journal = applyBatch(get().journal, batch);
       try {
-        if (journal !== get().journal) await storage.save(journal);
+        if (journal !== get().journal) await storage.saveJournal(journal);
       } catch (error) {
         for (const { reject } of batch) reject(error);
         return;
@@ -78,9 +78,9 @@ export function createJournalStore({
       loadStatus: 'loading',
       hasRecoveryNotice: false,
 
-      load: (options) =>
-        enqueue(async () => {
-          const result = await storage.load(options);
+      loadJournal: (options) =>
+        enqueueTask(async () => {
+          const result = await storage.loadJournal(options);
           if (result.status === 'failed') set({ loadStatus: result.failure });
           else
             set({
@@ -90,19 +90,19 @@ export function createJournalStore({
             });
         }),
 
-      commit: (change) =>
+      commitChange: (change) =>
         new Promise((resolve, reject) => {
           queuedChanges.push({ change, context: { now: clock.getNow(), createId }, resolve, reject });
-          if (queuedChanges.length === 1) void enqueue(writeQueuedChanges);
+          if (queuedChanges.length === 1) void enqueueTask(writeQueuedChanges);
         }),
 
-      replace: (journal, source) =>
-        enqueue(async () => {
-          await storage.replace(journal, clock.getNow(), source);
+      replaceJournal: (journal, source) =>
+        enqueueTask(async () => {
+          await storage.replaceJournal(journal, clock.getNow(), source);
           set({ loadStatus: 'loaded', journal, hasRecoveryNotice: false });
         }),
 
-      readRawFile: () => enqueue(() => storage.readRawFile()),
+      readRawFile: () => enqueueTask(() => storage.readRawFile()),
 
       dismissRecoveryNotice: () => set({ hasRecoveryNotice: false }),
     };

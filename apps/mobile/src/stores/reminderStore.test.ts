@@ -119,7 +119,7 @@ describe('after a change', () => {
 
   test('a deleted project has no alerts', async () => {
     const { app, scheduler } = await launchApp([datedProject]);
-    await app.commit((journal) => deleteProject(journal, datedProject.id));
+    await app.commitChange((journal) => deleteProject(journal, datedProject.id));
     expect(scheduler.pendingAlerts).toEqual([]);
   });
 
@@ -132,7 +132,7 @@ describe('after a change', () => {
   test('an import books its own alerts and drops those of the replaced projects', async () => {
     const { app, scheduler } = await launchApp([datedProject]);
     const backup = buildJournal({ projects: [buildProject({ title: 'Imported', printDate: '2027-03-15' })] });
-    await app.journalStore.getState().replace(parseBackup(JSON.stringify(backup)).journal);
+    await app.journalStore.getState().replaceJournal(parseBackup(JSON.stringify(backup)).journal);
     await flushPromises();
     expect(scheduler.pendingAlerts.map((alert) => alert.title)).toEqual(['Imported', 'Imported']);
   });
@@ -153,7 +153,7 @@ describe('after a change', () => {
 test('a launch with no difference neither schedules, cancels nor writes', async () => {
   const launch = await launchApp([datedProject]);
   const callCounts = { ...launch.scheduler.callCounts };
-  const writeSpy = jest.spyOn(launch.device.files, 'write');
+  const writeSpy = jest.spyOn(launch.device.files, 'writeFile');
   await restartApp(launch);
   expect(launch.scheduler.callCounts).toEqual(callCounts);
   expect(writeSpy).not.toHaveBeenCalled();

@@ -18,7 +18,7 @@ export interface ReminderState {
   /** As `syncAlerts`, and asks for permission if the user's change needs the first alert. */
   syncAlertsAfterChange: () => Promise<void>;
   requestPermission: () => Promise<void>;
-  stop: () => void;
+  cancelRetry: () => void;
 }
 
 export function createReminderStore(
@@ -26,7 +26,7 @@ export function createReminderStore(
   journalStore: JournalStore,
 ): StoreApi<ReminderState> {
   // Also keeps permission requests from overlapping, which would leave one unresolved on Android.
-  const enqueue = createTaskQueue();
+  const enqueueTask = createTaskQueue();
   let queuedSync: Promise<void> | undefined;
   let retryTimeout: ReturnType<typeof setTimeout> | undefined;
   let permissionPrompt: 'none' | 'queued' | 'shown' = 'none';
@@ -55,13 +55,13 @@ export function createReminderStore(
         getExpectedAlerts(),
         permission === 'granted',
       );
-      await journalStore.getState().commit((journal) => recordPendingAlerts(journal, pendingAlerts));
+      await journalStore.getState().commitChange((journal) => recordPendingAlerts(journal, pendingAlerts));
       if (failureCount > 0) throw new Error(`Scheduler calls failed: failureCount=${failureCount}`);
     }
 
     // Requests that arrive while a sync is waiting to start share that sync.
     function syncAlerts(): Promise<void> {
-      queuedSync ??= enqueue(async () => {
+      queuedSync ??= enqueueTask(async () => {
         queuedSync = undefined;
         clearTimeout(retryTimeout);
         try {
@@ -88,7 +88,7 @@ export function createReminderStore(
         return syncAlerts();
       },
 
-      stop: () => clearTimeout(retryTimeout),
+      cancelRetry: () => clearTimeout(retryTimeout),
     };
   });
 }

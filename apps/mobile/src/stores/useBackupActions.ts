@@ -63,8 +63,8 @@ export function useBackupActions(): BackupActions {
     else showToast({ text: 'There is no journal file to export' });
   }
 
-  async function replace(journal: Journal, source?: Snapshot): Promise<void> {
-    await journalStore.getState().replace(journal, source);
+  async function applyReplacement(journal: Journal, source?: Snapshot): Promise<void> {
+    await journalStore.getState().replaceJournal(journal, source);
     // The filter may refer to tags that the new journal does not have.
     projectQueryStore.getState().resetQuery();
     showToast({ text: source ? 'Journal brought back' : 'Backup imported' });
@@ -82,12 +82,12 @@ export function useBackupActions(): BackupActions {
       );
       return file && readBackup(file);
     },
-    replaceJournal: (journal) => runWithErrorToast(SAVE_FAILED_TOAST.text, () => replace(journal)),
+    replaceJournal: (journal) => runWithErrorToast(SAVE_FAILED_TOAST.text, () => applyReplacement(journal)),
     restoreSnapshot: (snapshot) =>
       runWithErrorToast("Couldn't bring that journal back — try again", async () =>
-        replace(await readSnapshot(files, snapshot), snapshot),
+        applyReplacement(await readSnapshot(files, snapshot), snapshot),
       ),
     deleteSnapshot: (snapshot) =>
-      runWithErrorToast("Couldn't delete — try again", () => files.delete(snapshot.fileName)),
+      runWithErrorToast("Couldn't delete — try again", () => files.deleteFile(snapshot.fileName)),
   };
 }

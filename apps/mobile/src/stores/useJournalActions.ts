@@ -17,7 +17,7 @@ function createJournalActions({ journalStore, toastStore, completePromptStore }:
   async function saveChange(change: JournalChange): Promise<boolean> {
     const projectsBefore = journalStore.getState().journal.projects;
     try {
-      await journalStore.getState().commit(change);
+      await journalStore.getState().commitChange(change);
     } catch {
       showToast(SAVE_FAILED_TOAST);
       return false;

@@ -5,7 +5,7 @@ import { sizes, spacing } from './spacing';
 export const layout = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
   grow: { flexGrow: 1 },
-  pushRight: { marginLeft: 'auto' },
+  alignEnd: { marginLeft: 'auto' },
   shrink: { flexShrink: 1 },
   centered: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

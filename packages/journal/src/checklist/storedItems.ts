@@ -19,11 +19,7 @@ export const LAYER_FLAG_BY_STEP: Partial<Record<LayerStepKind, 'masterReady' | '
   registration: 'registrationOk',
 };
 
-export function findLayerItem(
-  project: Project,
-  layerId: string,
-  kind: LayerStepKind,
-): ChecklistItem | undefined {
+function findLayerItem(project: Project, layerId: string, kind: LayerStepKind): ChecklistItem | undefined {
   return project.checklist.find((item) => item.layerId === layerId && item.kind === kind);
 }
 

@@ -5,7 +5,7 @@ import { findById, removeById, updateById } from '../utils/records';
 
 export type LayerInput = Omit<Layer, 'id' | 'projectId' | 'order'>;
 
-/** Stores `layers` in the given sequence, and brings `order` and the checklist into line. */
+/** Stores `layers` in the given sequence, renumbers `order` and rebuilds the checklist. */
 function setLayers(project: Project, layers: Omit<Layer, 'order'>[], { createId }: ChangeContext): Project {
   return syncChecklist({ ...project, layers: layers.map((layer, order) => ({ ...layer, order })) }, createId);
 }

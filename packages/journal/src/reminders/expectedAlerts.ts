@@ -6,7 +6,7 @@ import { findById } from '../utils/records';
 import { getDryingAlertBody, getLeadAlertBody, getOverdueAlertBody } from './alertText';
 
 /** Below the 64 pending notifications that iOS allows, and Android's documented 50. */
-export const MAX_PENDING_ALERTS = 50;
+const MAX_PENDING_ALERTS = 50;
 
 export interface AlertContent {
   title: string;

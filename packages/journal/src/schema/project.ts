@@ -36,7 +36,7 @@ export const pullSchema = v.object({
   at: createInstantSchema('Time'),
 });
 
-export const dryingWindowSchema = v.object({
+const dryingWindowSchema = v.object({
   id: idSchema,
   projectId: idSchema,
   layerId: v.optional(idSchema),
@@ -45,7 +45,7 @@ export const dryingWindowSchema = v.object({
   closedAt: v.optional(createInstantSchema('Time marked dry')),
 });
 
-export const checklistItemSchema = v.object({
+const checklistItemSchema = v.object({
   id: idSchema,
   projectId: idSchema,
   layerId: v.optional(idSchema),

@@ -67,7 +67,7 @@ function ProjectDetail({ project }: { project: Project }): ReactNode {
   }
   useCompletePrompt(project, openCompleteDialog);
 
-  const { run: createReprint } = useExclusiveAction(async () => {
+  const { runAction: createReprint } = useExclusiveAction(async () => {
     const reprintId = createId();
     if (
       !(await saveChange((journal, context) => duplicateAsReprint(journal, project.id, reprintId, context)))

@@ -21,14 +21,14 @@ export function BackupSection({ journal, actions }: BackupSectionProps): ReactNo
           tone="done"
           label="Export backup"
           value={exportFlow.isRunning ? 'Working…' : undefined}
-          onPress={exportFlow.run}
+          onPress={exportFlow.runAction}
         />
         <ListRow
           icon="import"
           tone="done"
           label="Import backup"
           value={importFlow.isRunning ? 'Working…' : undefined}
-          onPress={importFlow.run}
+          onPress={importFlow.runAction}
         />
       </RowGroup>
       <HintText isSmall>

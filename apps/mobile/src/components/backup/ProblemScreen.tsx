@@ -26,7 +26,7 @@ export function ProblemScreen({
         <View style={styles.content}>
           <EmptyState icon="warning" title={title} message={message} />
           <Button label="Try again" onPress={onRetry} />
-          <Button variant="outline" icon="export" label="Export raw file" onPress={exportFlow.run} />
+          <Button variant="outline" icon="export" label="Export raw file" onPress={exportFlow.runAction} />
           {children}
         </View>
       </ScrollContent>

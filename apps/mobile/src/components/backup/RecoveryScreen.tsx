@@ -40,7 +40,7 @@ export function RecoveryScreen({ failure, actions, onLoad }: RecoveryScreenProps
           onPress={() => onLoad({ treatMainFileAsDamaged: true })}
         />
       )}
-      <Button variant="outline" icon="import" label="Import backup" onPress={importFlow.run} />
+      <Button variant="outline" icon="import" label="Import backup" onPress={importFlow.runAction} />
     </ProblemScreen>
   );
 }

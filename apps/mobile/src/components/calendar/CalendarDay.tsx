@@ -46,7 +46,7 @@ export function CalendarDay({ date: dateData }: CalendarDayProps): ReactNode {
   const isToday = date === today;
   const isSelected = date === selectedDate;
   const isOverdue = kindCounts.some(({ kind }) => kind === 'overdue');
-  const restingColor = isOverdue ? 'warning' : 'text';
+  const baseColor = isOverdue ? 'warning' : 'text';
 
   return (
     <Touchable
@@ -56,12 +56,12 @@ export function CalendarDay({ date: dateData }: CalendarDayProps): ReactNode {
       onLongPress={() => openNewProject(date)}
       style={[
         joinStyles(styles, 'day', isOverdue && 'overdue', isToday && 'today'),
-        isSelected && { backgroundColor: colors[restingColor] },
+        isSelected && { backgroundColor: colors[baseColor] },
       ]}
     >
       <AppText
         variant={isToday || isOverdue ? 'bodyStrong' : 'body'}
-        color={isSelected ? 'textInverse' : restingColor}
+        color={isSelected ? 'textInverse' : baseColor}
         maxFontSizeMultiplier={1.5}
       >
         {dateData.day}

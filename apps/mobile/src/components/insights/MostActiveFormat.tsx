@@ -18,7 +18,7 @@ export function MostActiveFormat({ mostActive }: MostActiveFormatProps): ReactNo
         minContentWidth={190}
         trailing={
           <HintText
-            style={layout.pushRight}
+            style={layout.alignEnd}
           >{`${formatCount(mostActive?.count ?? 0, 'pull')} logged`}</HintText>
         }
       >

@@ -30,7 +30,7 @@ export function CompleteDialog({
   onClose,
 }: CompleteDialogProps): ReactNode {
   const form = useForm(nextTimeNoteFormSchema, { text: project.nextTimeNote ?? '' });
-  const { isSaving, submit } = useFormSubmit({
+  const { isSaving, submitForm } = useFormSubmit({
     form,
     onSave: ({ text }) =>
       onChange((current, context) => setStatus(setNextTimeNote(current, text), 'complete', context)),
@@ -75,7 +75,7 @@ export function CompleteDialog({
         </Banner>
       )}
       <TextField label="Next time" placeholder="Anything you'd change?" {...form.bindText('text')} />
-      <Button tone="done" label="Mark complete" isBusy={isSaving} onPress={submit} />
+      <Button tone="done" label="Mark complete" isBusy={isSaving} onPress={submitForm} />
       <Button variant="outline" label="Not yet" onPress={declineCompletion} />
     </Dialog>
   );

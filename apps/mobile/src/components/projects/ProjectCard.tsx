@@ -37,7 +37,7 @@ export function ProjectCard({ project, caption, badge, footer }: ProjectCardProp
             trailing={
               <AppText
                 variant="secondaryStrong"
-                style={layout.pushRight}
+                style={layout.alignEnd}
               >{`${printedCount}/${project.targetEdition}`}</AppText>
             }
           >

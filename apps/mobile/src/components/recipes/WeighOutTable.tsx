@@ -28,7 +28,7 @@ export function WeighOutTable({ components, batchGrams }: WeighOutTableProps): R
     const grams = weighOut?.rows[index]?.grams.toFixed(weighOut.decimalPlaces) ?? '—';
     const scaleReading = weighOut?.rows[index]?.scaleReading.toFixed(weighOut.decimalPlaces) ?? '—';
     const figures = (
-      <View style={[layout.tightRow, layout.pushRight]}>
+      <View style={[layout.tightRow, layout.alignEnd]}>
         <AppText color="textSecondary" style={partsStyle}>
           {parts}
         </AppText>
@@ -57,7 +57,7 @@ export function WeighOutTable({ components, batchGrams }: WeighOutTableProps): R
   }
 
   const figureHeadings = (
-    <View style={[layout.tightRow, layout.pushRight]}>
+    <View style={[layout.tightRow, layout.alignEnd]}>
       {['Parts', 'Grams', 'On scale'].map((heading) => (
         <AppText
           key={heading}

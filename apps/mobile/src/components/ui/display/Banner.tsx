@@ -20,7 +20,7 @@ export function Banner({ tone, icon, title, action, children }: PropsWithChildre
     <TintedCard tone={tone}>
       <SplitRow
         minContentWidth={180}
-        trailing={action && <Button variant="pill" tone={tone} {...action} style={layout.pushRight} />}
+        trailing={action && <Button variant="pill" tone={tone} {...action} style={layout.alignEnd} />}
       >
         <View style={layout.row}>
           <Icon name={icon} size="lg" color={tone} />

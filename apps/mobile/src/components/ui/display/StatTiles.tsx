@@ -18,10 +18,10 @@ const FOUR_COLUMN_MAX_DIGITS = 4;
 
 export function StatTiles({ stats }: StatTilesProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
-  const isRoomy = width / fontScale >= FOUR_COLUMN_MIN_WIDTH;
+  const isWideScreen = width / fontScale >= FOUR_COLUMN_MIN_WIDTH;
   const fitsOneRow =
     stats.length <= 4 && stats.every(({ value }) => String(value).length <= FOUR_COLUMN_MAX_DIGITS);
-  const roomyBasis = fitsOneRow ? '20%' : '30%';
+  const wideScreenBasis = fitsOneRow ? '20%' : '30%';
 
   return (
     <View style={styles.tiles}>
@@ -31,7 +31,10 @@ export function StatTiles({ stats }: StatTilesProps): ReactNode {
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={[styles.tile, { backgroundColor: tints[tone], flexBasis: isRoomy ? roomyBasis : '40%' }]}
+          style={[
+            styles.tile,
+            { backgroundColor: tints[tone], flexBasis: isWideScreen ? wideScreenBasis : '40%' },
+          ]}
         >
           <AppText variant="title" color={tone} isCentered>
             {value}

@@ -19,13 +19,17 @@ export function FormSheet<Output>({
   children,
 }: PropsWithChildren<FormSheetProps<Output>>): ReactNode {
   const sheetRef = useRef<SheetHandle>(null);
-  const { isSaving, submit } = useFormSubmit({ form, onSave, onSaved: () => sheetRef.current?.slideOut() });
+  const { isSaving, submitForm } = useFormSubmit({
+    form,
+    onSave,
+    onSaved: () => sheetRef.current?.closeSheet(),
+  });
   return (
     <Sheet
       ref={sheetRef}
       title={title}
       hasUnsavedChanges={form.isDirty}
-      footer={<Button label={submitLabel} isBusy={isSaving} onPress={submit} />}
+      footer={<Button label={submitLabel} isBusy={isSaving} onPress={submitForm} />}
       onClose={onClose}
     >
       {children}

@@ -12,7 +12,7 @@ import { SheetFooter, SheetFooterContext, useSheetFooterHeight } from './SheetFo
 import { DISCARD_CONFIRMATION, useConfirm } from './useConfirm';
 
 export interface SheetHandle {
-  slideOut: () => void;
+  closeSheet: () => void;
 }
 
 interface SheetProps {
@@ -54,16 +54,16 @@ export function Sheet({
 
   const bottomSheetRef = useRef<BottomSheet>(null);
 
-  function slideOut(): void {
+  function closeSheet(): void {
     Keyboard.dismiss();
     bottomSheetRef.current?.forceClose();
     // A timer, because the library skips its own `onClose` when the sheet has not been measured yet.
     setTimeout(onClose, ANIMATION_CONFIG.duration);
   }
-  useImperativeHandle(ref, () => ({ slideOut }));
+  useImperativeHandle(ref, () => ({ closeSheet }));
 
   async function requestClose(): Promise<void> {
-    if (!hasUnsavedChanges || (await confirm(DISCARD_CONFIRMATION))) slideOut();
+    if (!hasUnsavedChanges || (await confirm(DISCARD_CONFIRMATION))) closeSheet();
   }
   useAndroidBack(requestClose);
 
@@ -108,7 +108,7 @@ export function Sheet({
                 <AppText role="heading" variant="title" numberOfLines={2} style={layout.fill}>
                   {title}
                 </AppText>
-                <Button variant="text" label="Cancel" onPress={slideOut} />
+                <Button variant="text" label="Cancel" onPress={closeSheet} />
               </View>
               <IsInSheetContext value>{children}</IsInSheetContext>
             </View>

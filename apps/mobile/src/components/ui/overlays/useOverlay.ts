@@ -20,11 +20,11 @@ export function useOverlay(): ShowOverlay {
       openCountRef.current += 1;
       const openCount = openCountRef.current;
       // A late `close`, such as one after a slow save, must not close the overlay that replaced its own.
-      function close(): void {
+      function closeOverlay(): void {
         if (openCountRef.current === openCount) removeLayer(layerId);
       }
       Keyboard.dismiss();
-      setLayer(layerId, createElement(Fragment, { key: openCount }, render(close)));
+      setLayer(layerId, createElement(Fragment, { key: openCount }, render(closeOverlay)));
     },
     [layerId, removeLayer, setLayer],
   );

@@ -28,18 +28,18 @@ export function FormScreen<Output>({
   ...screenProps
 }: PropsWithChildren<FormScreenProps<Output>>): ReactNode {
   const confirm = useConfirm();
-  const leaveUnguarded = useDiscardGuard(form.isDirty);
-  const { isSaving, submit } = useFormSubmit({ form, onSave, onSaved: () => leaveUnguarded(onSaved) });
+  const bypassGuard = useDiscardGuard(form.isDirty);
+  const { isSaving, submitForm } = useFormSubmit({ form, onSave, onSaved: () => bypassGuard(onSaved) });
 
   async function confirmDestructiveAction({ confirmation, onConfirmed }: DestructiveAction): Promise<void> {
-    if (await confirm(confirmation)) leaveUnguarded(onConfirmed);
+    if (await confirm(confirmation)) bypassGuard(onConfirmed);
   }
 
   return (
     <StackScreen
       {...screenProps}
       isForm
-      footer={<Button label="Save" isBusy={isSaving} onPress={submit} style={layout.grow} />}
+      footer={<Button label="Save" isBusy={isSaving} onPress={submitForm} style={layout.grow} />}
     >
       {children}
       {destructiveAction && (

@@ -27,7 +27,7 @@ async function loadFirstValidFile(files: FileStore, options: LoadOptions): Promi
 
     const wasMainFileDamaged = damagedFileNames.has(MAIN_FILE);
     if (wasMainFileDamaged) await quarantineFile(files, MAIN_FILE);
-    if (fileName !== MAIN_FILE) await files.move(fileName, MAIN_FILE);
+    if (fileName !== MAIN_FILE) await files.moveFile(fileName, MAIN_FILE);
     return { status: 'loaded', journal: file.journal, wasMainFileDamaged };
   }
 
@@ -39,7 +39,7 @@ async function loadFirstValidFile(files: FileStore, options: LoadOptions): Promi
 }
 
 /** Opens the first valid copy and restores it as the main file. Never rejects, and never deletes a file. */
-export async function loadJournal(files: FileStore, options: LoadOptions): Promise<LoadResult> {
+export async function openStoredJournal(files: FileStore, options: LoadOptions): Promise<LoadResult> {
   try {
     return await loadFirstValidFile(files, options);
   } catch {
