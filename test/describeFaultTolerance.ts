@@ -177,22 +177,27 @@ export function describeFaultTolerance(createFileStore: (disk: MemoryDisk) => Fi
       });
     });
 
-    test('a retry after a save that failed at any operation leaves a whole journal', async () => {
-      const firstSave = {
-        fileTexts: { [MAIN_FILE]: TEXTS.old },
-        act: (storage) => storage.saveJournal(JOURNALS.firstTry),
-      };
-      await forEachOperation({ isCrash: false, effect: 'half' }, async (firstFault) => {
-        await forEachOperation(faultKind, async (secondFault) => {
-          const { disk, storage } = await runScenario(firstSave, firstFault);
-          const retry = await runWithFault(disk, secondFault, () => storage.saveJournal(JOURNALS.secondTry));
-          const acceptedNames = retry.isReportedDone ? ['secondTry'] : ['old', 'firstTry', 'secondTry'];
-          expect(acceptedNames).toContain(await getJournalNameAfterRestart(disk));
-          return retry;
+    test.each([false, true])(
+      'a retry after a failed save, with didCleanupFail=%s, leaves a whole journal',
+      async (didCleanupFail) => {
+        const firstSave = {
+          fileTexts: { [MAIN_FILE]: TEXTS.old },
+          act: (storage) => storage.saveJournal(JOURNALS.firstTry),
+        };
+        await forEachOperation({ isCrash: didCleanupFail, effect: 'half' }, async (firstFault) => {
+          await forEachOperation(faultKind, async (secondFault) => {
+            const { disk, storage } = await runScenario(firstSave, firstFault);
+            const retry = await runWithFault(disk, secondFault, () =>
+              storage.saveJournal(JOURNALS.secondTry),
+            );
+            const acceptedNames = retry.isReportedDone ? ['secondTry'] : ['old', 'firstTry', 'secondTry'];
+            expect(acceptedNames).toContain(await getJournalNameAfterRestart(disk));
+            return retry;
+          });
+          return runScenario(firstSave, firstFault);
         });
-        return runScenario(firstSave, firstFault);
-      });
-    });
+      },
+    );
   });
 
   test.each(['none', 'half', 'all'])(
