@@ -167,6 +167,14 @@ if (Platform.OS === 'android') {
       await app.expectElement('button', 'Press mode');
     });
 
+    testWithApp('asks before leaving a changed form', async (app) => {
+      await app.launch();
+      await app.press('New Project');
+      await app.fill('Title', 'Quay');
+      await pressHardwareBack();
+      await app.expectText('Discard changes?');
+    });
+
     testWithApp('closes a dialog before the sheet beneath it', async (app) => {
       await launchOnProject(app, project);
       await app.press('Add Pull');

@@ -17,7 +17,8 @@ interface LayerCardProps {
 }
 
 export function LayerCard({ project, layer, recipe, onPress, onOpenMenu }: LayerCardProps): ReactNode {
-  const inkLabel = layer.noInk ? 'No ink' : (recipe?.name ?? layer.inkName ?? layer.colorHex);
+  const distinctInkName = layer.inkName === layer.name ? undefined : layer.inkName;
+  const inkLabel = layer.noInk ? 'No ink' : (recipe?.name ?? distinctInkName ?? layer.colorHex);
   const setupTexts = SETUP_FIELDS.map(
     (field) => layer.setupNotes?.[field] && `${SETUP_FIELD_LABELS[field]}: ${layer.setupNotes[field]}`,
   );

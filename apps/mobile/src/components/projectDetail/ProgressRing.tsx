@@ -14,8 +14,8 @@ const RADIUS = 52;
 const STROKE_WIDTH = 10;
 
 function getFittingVariant(text: string): TextVariant {
-  if (text.length <= 7) return 'section';
-  return text.length <= 9 ? 'secondaryStrong' : 'captionStrong';
+  if (text.length <= 6) return 'section';
+  return text.length <= 8 ? 'bodyStrong' : 'captionStrong';
 }
 
 // Memoised because the library rebuilds its animated props on every render.
@@ -26,6 +26,8 @@ export const ProgressRing = memo(function ProgressRing({
 }: ProgressRingProps): ReactNode {
   const text = `${printedCount}/${target}`;
   const arcValue = Math.min(printedCount, target);
+  // A percentage, because the library keeps using the `maxValue` of its first render.
+  const arcPercent = (arcValue / target) * 100;
   return (
     <View
       accessible
@@ -37,9 +39,8 @@ export const ProgressRing = memo(function ProgressRing({
       aria-valuetext={`${printedCount} of ${target}`}
     >
       <CircularProgressBase
-        value={arcValue}
-        initialValue={arcValue}
-        maxValue={target}
+        value={arcPercent}
+        initialValue={arcPercent}
         radius={RADIUS}
         duration={durationsMs.slow}
         activeStrokeColor={colors[tone]}

@@ -90,6 +90,7 @@ export function Sheet({
           backgroundComponent={null}
           handleComponent={Grabber}
           enableOverDrag={false}
+          overDragResistanceFactor={0}
           enablePanDownToClose={!hasUnsavedChanges}
           keyboardBlurBehavior="restore"
           topInset={insets.top + spacing.lg}
