@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { HAS_HERMES_COMPILER } from './hermes';
 
 const DIST_DIRECTORY = 'apps/mobile/dist';
+const BUNDLE_EXTENSION = HAS_HERMES_COMPILER ? '.hbc' : '.js';
 const MAX_BUNDLE_BYTES = 6_000_000;
 const UNSHIPPED_SOURCE_PATTERN =
   /^\/?(dev|test|bench|scripts)\/|\.test\.tsx?$|node_modules\/(dexie|react-native-web)\//;
@@ -19,7 +21,7 @@ for (const { bundle } of [fileMetadata.ios, fileMetadata.android]) {
   const { size } = statSync(path.join(DIST_DIRECTORY, bundle));
   const { sources } = readDistJson<{ sources: string[] }>(`${bundle}.map`);
 
-  assert(bundle.endsWith('.hbc'), `bundle=${bundle} is not Hermes bytecode`);
+  assert.equal(path.extname(bundle), BUNDLE_EXTENSION);
   assert(
     size < MAX_BUNDLE_BYTES,
     `bundle=${bundle} has size=${size}, above MAX_BUNDLE_BYTES=${MAX_BUNDLE_BYTES}`,
