@@ -1,4 +1,4 @@
-import { formatInteger } from '@print-studio/journal';
+import { formatInteger, roundTo } from '@print-studio/journal';
 
 const MAX_LISTED_NAMES = 5;
 
@@ -9,7 +9,7 @@ export function formatCount(count: number, noun: string): string {
 
 /** Formats a fraction from 0 to 1, and `undefined` as a dash. */
 export function formatPercent(fraction: number | undefined, maxDecimalPlaces: number = 0): string {
-  return fraction === undefined ? '—' : `${Number((fraction * 100).toFixed(maxDecimalPlaces))}%`;
+  return fraction === undefined ? '—' : `${roundTo(fraction * 100, maxDecimalPlaces)}%`;
 }
 
 /** Joins the truthy parts with a middle dot. */

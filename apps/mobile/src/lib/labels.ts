@@ -58,7 +58,7 @@ export const SETUP_FIELD_LABELS: Record<SetupField, string> = {
   impression: 'Impression',
 };
 
-export function getLayerLabel(project: Project, layer: Layer): string {
+export function getLayerLabel(project: Pick<Project, 'layers'>, layer: Layer): string {
   return `${getLayerNumber(project, layer.id)} · ${layer.name}`;
 }
 

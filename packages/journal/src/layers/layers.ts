@@ -21,7 +21,7 @@ export function assertLayerExists(project: Project, layerId: string | undefined)
 }
 
 /** Returns the 1-based position that users see. */
-export function getLayerNumber(project: Project, layerId: string): number {
+export function getLayerNumber(project: Pick<Project, 'layers'>, layerId: string): number {
   return project.layers.findIndex((layer) => layer.id === layerId) + 1;
 }
 

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import { decimalTextSchema, integerTextSchema, optionalTextSchema } from '../forms/textFields';
-import { getMisprintRate, getTotalCounts } from '../pulls/counts';
+import { ALL_TIME } from '../insights/period';
+import { sumPullsByField } from '../insights/pullTotals';
+import { getMisprintRate } from '../pulls/counts';
 import { LIMITS, sheetPlanSchema, type Method, type Project } from '../schema';
 import { formatInteger } from '../text/numbers';
 import { getSheetsForPieces, getTargetPieceCount } from './sheetPlan';
@@ -61,13 +63,7 @@ export function toSheetPlanFormValues(project: Project): SheetPlanFormValues {
 
 /** Returns the misprint rate of `method` as a percentage with one decimal, or `undefined` without history. */
 export function suggestLossPercent(projects: readonly Project[], method: Method): number | undefined {
-  const totals = { good: 0, misprint: 0 };
-  for (const project of projects) {
-    if (project.method !== method) continue;
-    const { good, misprint } = getTotalCounts(project);
-    totals.good += good;
-    totals.misprint += misprint;
-  }
-  const rate = getMisprintRate(totals);
+  const totals = sumPullsByField(projects, 'method', ALL_TIME).get(method);
+  const rate = totals && getMisprintRate(totals);
   return rate === undefined ? undefined : Math.round(rate * 1000) / 10;
 }

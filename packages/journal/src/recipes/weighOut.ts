@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { decimalTextSchema } from '../forms/textFields';
 import type { InkComponent } from '../schema';
+import { roundTo } from '../text/numbers';
 
 export interface WeighOutRow extends InkComponent {
   grams: number;
@@ -35,10 +36,6 @@ export function getComponentShares(components: readonly InkComponent[]): number[
 
 function sumValues(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
-}
-
-function roundTo(value: number, decimalPlaces: number): number {
-  return Number(value.toFixed(decimalPlaces));
 }
 
 function isPreciseEnough(exactGrams: number, decimalPlaces: number): boolean {

@@ -31,9 +31,13 @@ export function parseDecimal(input: string): NumberParseResult {
   if (fraction) {
     const [, whole = '0', numerator, denominator] = fraction;
     // Rounded so that a third reads 0.3333 when the field is edited again.
-    return { value: Number((Number(whole) + Number(numerator) / Number(denominator)).toFixed(4)) };
+    return { value: roundTo(Number(whole) + Number(numerator) / Number(denominator), 4) };
   }
   return { error: 'Enter a number, such as 12.5' };
+}
+
+export function roundTo(value: number, decimalPlaces: number): number {
+  return Number(value.toFixed(decimalPlaces));
 }
 
 /** Formats a whole number with thousands separators: `10,000`. */

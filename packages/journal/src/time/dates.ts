@@ -7,7 +7,7 @@ export type LocalDate = string;
 export type Instant = string;
 
 export const MS_PER_MINUTE = 60_000;
-const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
+export const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 const DATE_PATTERN = /^[1-9]\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;

@@ -5,7 +5,7 @@ import { LayerChips } from '../layers';
 import { DurationSheet } from './DurationSheet';
 
 interface StartDryingSheetProps {
-  layers: readonly Layer[];
+  layers: Layer[];
   initialLayerId: string | undefined;
   initialMinutes: number;
   onChange: SaveProjectChange;

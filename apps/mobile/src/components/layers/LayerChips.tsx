@@ -1,11 +1,12 @@
 import type { Layer } from '@print-studio/journal';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { getLayerLabel } from '../../lib/labels';
 import { layout } from '../../theme';
 import { Chip, Field } from '../ui';
 
 interface LayerChipsProps {
-  layers: readonly Layer[];
+  layers: Layer[];
   /** `undefined` selects "No layer". */
   selectedLayerId: string | undefined;
   onSelect: (layerId: string | undefined) => void;
@@ -35,7 +36,7 @@ export function LayerChips({ layers, selectedLayerId, onSelect }: LayerChipsProp
             key={layer.id}
             role="radio"
             ink={layer}
-            label={hasRepeatedNames ? `${layers.indexOf(layer) + 1} · ${layer.name}` : layer.name}
+            label={hasRepeatedNames ? getLayerLabel({ layers }, layer) : layer.name}
             isSelected={layer.id === selectedLayerId}
             onPress={() => onSelect(layer.id)}
           />
