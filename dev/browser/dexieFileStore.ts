@@ -73,6 +73,6 @@ export function createDexieFileStore(databaseName: string): FileStore {
       await files.update((await getExistingFile(sourceName)).fileId, { fileName: destinationName });
     },
 
-    deleteFile: deleteFile,
+    deleteFile,
   };
 }

@@ -2,7 +2,6 @@ import type { Project, SheetPlan } from '../schema';
 
 export interface SheetEstimate {
   keepers: number;
-  passCount: number;
   lossSheets: number;
   setupSheets: number;
   sheetsToCut: number;
@@ -49,5 +48,5 @@ export function estimateSheets(project: Project): SheetEstimate | undefined {
   // Integer arithmetic: in floating point, 100 × 1.1 is above 110 and would round up to 111.
   const scaledLoss = keepers * passCount * Math.round(lossPercent * PERCENT_SCALE);
   const lossSheets = Math.ceil(scaledLoss / (100 * PERCENT_SCALE));
-  return { keepers, passCount, lossSheets, setupSheets, sheetsToCut: keepers + lossSheets + setupSheets };
+  return { keepers, lossSheets, setupSheets, sheetsToCut: keepers + lossSheets + setupSheets };
 }

@@ -3,7 +3,7 @@ import { decimalTextSchema } from '../forms/textFields';
 import type { InkComponent } from '../schema';
 import { roundTo } from '../text/numbers';
 
-export interface WeighOutRow extends InkComponent {
+export interface WeighOutRow {
   grams: number;
   /** The cumulative weight once this component has been added. */
   scaleReading: number;
@@ -83,9 +83,8 @@ export function calculateWeighOut(components: readonly InkComponent[], batchGram
   const unitsPerGram = 10 ** decimalPlaces;
   const units = apportionUnits(shares, Math.round(batchGrams * unitsPerGram));
 
-  const rows = components.map((component, index) => ({
-    ...component,
-    grams: (units[index] ?? 0) / unitsPerGram,
+  const rows = units.map((unitCount, index) => ({
+    grams: unitCount / unitsPerGram,
     scaleReading: sumValues(units.slice(0, index + 1)) / unitsPerGram,
   }));
   return { decimalPlaces, rows };

@@ -52,7 +52,6 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import SprayCan from 'lucide-react-native/icons/spray-can';
 import Stamp from 'lucide-react-native/icons/stamp';
 import Sticker from 'lucide-react-native/icons/sticker';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Tag from 'lucide-react-native/icons/tag';
 import Tags from 'lucide-react-native/icons/tags';
 import Trash from 'lucide-react-native/icons/trash';
@@ -98,7 +97,6 @@ export const SVG_ICONS = {
   tags: Tags,
   sheetPlan: Scissors,
   idea: Lightbulb,
-  note: StickyNote,
   collection: Bookmark,
   privacy: ShieldCheck,
   moveDate: CalendarClock,

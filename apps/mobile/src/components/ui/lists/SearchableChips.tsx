@@ -23,8 +23,7 @@ export function SearchableChips<Item extends { name: string }>({
 }: SearchableChipsProps<Item>): ReactNode {
   const [searchText, setSearchText] = useState('');
   if (items.length === 0) return null;
-  const matches =
-    searchText === '' ? items : items.filter((item) => matchesSearchTerms(item.name, searchText));
+  const matches = items.filter((item) => matchesSearchTerms(item.name, searchText));
 
   return (
     <Field label={label}>
